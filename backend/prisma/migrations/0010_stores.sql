@@ -1,0 +1,30 @@
+create type store_status as enum ('pending', 'approved', 'rejected', 'suspended');
+
+create table stores (
+  id uuid primary key default gen_random_uuid(),
+  version integer not null default 1,
+  owner_id uuid not null references profiles,
+  name text not null,
+  island island not null,
+  address text not null,
+  category text not null,
+  logo_url text,
+  document_urls text[] not null default '{}',
+  phone text not null,
+  status store_status not null default 'pending',
+  rejection_reason text,
+  pause_until timestamptz,
+  paused_indefinitely boolean not null default false,
+  admin_pause_reason text,
+  auto_pause_reason text check (auto_pause_reason in ('no_device', 'timed_out')),
+  pause_when_unheard boolean not null default false,
+  pause_after_timeouts boolean not null default false,
+  usual_prep_minutes integer not null default 20 check (usual_prep_minutes between 5 and 90),
+  busy_minutes integer not null default 0,
+  busy_until timestamptz,
+  min_order numeric(8, 2) not null default 0 check (min_order between 0 and 9999.99),
+  commission_rate numeric(4, 3) not null default 0.15 check (commission_rate between 0 and 1),
+  rating numeric(2, 1) check (rating between 1 and 5),
+  created_at timestamptz not null default platform_now()
+);
+create index on stores (owner_id);
