@@ -1,0 +1,32 @@
+enum DisputeStatus {
+  open
+  investigating
+  resolved
+  closed
+
+  @@map("dispute_status")
+}
+
+enum DisputeOutcome {
+  none
+  partial_refund
+  full_refund
+
+  @@map("dispute_outcome")
+}
+
+model Dispute {
+  id            String          @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
+  order_id      String          @db.Uuid
+  opened_by     String          @db.Uuid
+  reason        String
+  photo_urls    String[]        @default([])
+  status        DisputeStatus   @default(open)
+  outcome       DisputeOutcome?
+  refund_amount Decimal?        @db.Decimal(12, 2)
+  admin_notes   String          @default("")
+  created_at    DateTime        @default(dbgenerated("platform_now()")) @db.Timestamptz(3)
+  resolved_at   DateTime?       @db.Timestamptz
+
+  @@map("disputes")
+}
