@@ -25,9 +25,9 @@ function accessed(category: string, reason: string) {
 }
 
 const config: ExpoConfig = {
-  name: 'Delivery Panel',
+  name: 'Island Delivery',
   slug: 'food-delivery-management',
-  scheme: 'deliverypanel',
+  scheme: 'islanddelivery',
   version: '1.0.0',
   orientation: 'default',
   userInterfaceStyle: 'light',
