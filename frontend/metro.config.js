@@ -1,0 +1,15 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const SYMBOL_FONTS = '@expo-google-fonts/material-symbols';
+
+const config = getDefaultConfig(__dirname);
+
+// On Android, expo-router imports this package's index, which would bundle 14 icon fonts that the app never draws.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    name === SYMBOL_FONTS ? `${SYMBOL_FONTS}/useFonts` : name,
+    platform,
+  );
+
+module.exports = config;

@@ -1,0 +1,1 @@
+export { AnnouncementComposerScreen as default } from '@/components/announcements/AnnouncementComposerScreen';

@@ -1,0 +1,1 @@
+export { DisputeDetailScreen as default } from '@/components/disputes/DisputeDetailScreen';

@@ -1,0 +1,1 @@
+export { LiveOrdersScreen as default } from '@/components/orders/LiveOrdersScreen';

@@ -1,0 +1,1 @@
+export { VendorReviewScreen as default } from '@/components/vendors/VendorReviewScreen';

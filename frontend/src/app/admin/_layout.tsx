@@ -1,0 +1,1 @@
+export { AdminDrawer as default } from '@/components/shell/AdminDrawer';

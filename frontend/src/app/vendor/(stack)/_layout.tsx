@@ -1,0 +1,1 @@
+export { VendorStack as default } from '@/components/shell/VendorStack';

@@ -1,0 +1,1 @@
+export { OrdersBoardScreen as default } from '@/components/orders/OrdersBoardScreen';

@@ -1,0 +1,1 @@
+export { VendorDrawer as default } from '@/components/shell/VendorDrawer';

@@ -1,0 +1,6 @@
+import { Screen } from '@/components/ui/Screen';
+import { useText } from '@/hooks/useText';
+
+export function ProfileScreen() {
+  return <Screen title={useText().common.navigation.profile} />;
+}

@@ -1,0 +1,5 @@
+type AdminMenuProps = { storeId: string };
+
+export function AdminMenu(_props: AdminMenuProps) {
+  return null;
+}

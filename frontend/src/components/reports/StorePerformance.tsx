@@ -1,0 +1,5 @@
+type StorePerformanceProps = { storeId: string };
+
+export function StorePerformance(_props: StorePerformanceProps) {
+  return null;
+}

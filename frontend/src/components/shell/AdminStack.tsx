@@ -1,0 +1,5 @@
+import { ScreenStack } from './ScreenStack';
+
+export function AdminStack() {
+  return <ScreenStack guard={(screen) => screen} />;
+}

@@ -1,0 +1,50 @@
+import { Manrope_400Regular } from '@expo-google-fonts/manrope/400Regular';
+import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
+import { useFonts } from 'expo-font';
+import { Slot } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Provider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+import { ToastHost } from '@/components/ui/Toast';
+import { useLanguageChoice } from '@/hooks/useText';
+import { declareLanguage } from '@/services/pageLanguage';
+import { persistor, store } from '@/store';
+import { colors, fonts } from '@/styles/tokens';
+import { CrashBoundary } from './CrashBoundary';
+
+export function AppRoot() {
+  // A font that fails to load is no reason to keep orders off the screen.
+  const [loaded, failed] = useFonts({
+    [fonts.regular]: Manrope_400Regular,
+    [fonts.bold]: Manrope_700Bold,
+  });
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style="dark" />
+      <Provider store={store}>
+        <PersistGate persistor={persistor}>
+          {(loaded || failed) && <Pages />}
+        </PersistGate>
+      </Provider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Pages() {
+  const language = useLanguageChoice();
+  useEffect(() => declareLanguage(language), [language]);
+  return (
+    <CrashBoundary>
+      <Slot />
+      <ToastHost />
+    </CrashBoundary>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.page },
+});

@@ -1,0 +1,21 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useText } from '@/hooks/useText';
+import { CrashBoundary } from './CrashBoundary';
+
+type ScreenStackProps = {
+  /** Decides what shows in a route's place. */
+  guard: (screen: ReactElement, routeName: string) => ReactElement;
+};
+
+export function ScreenStack({ guard }: ScreenStackProps) {
+  const { common } = useText();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, title: common.appName }}
+      screenLayout={({ route, children }) => (
+        <CrashBoundary>{guard(children, route.name)}</CrashBoundary>
+      )}
+    />
+  );
+}

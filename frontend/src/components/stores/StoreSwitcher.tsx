@@ -1,0 +1,5 @@
+type StoreSwitcherProps = { onDone: () => void };
+
+export function StoreSwitcher(_props: StoreSwitcherProps) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useStoreSentence(): string | null {
+  return null;
+}

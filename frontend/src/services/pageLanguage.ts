@@ -1,0 +1,4 @@
+import type { Language } from '@/locales';
+
+/** Only a web page has a language of its own to declare. */
+export function declareLanguage(_language: Language): void {}
