@@ -46,6 +46,8 @@ model Order {
   picked_up_at    DateTime?   @db.Timestamptz
   closed_at       DateTime?   @db.Timestamptz
 
+  search_words Unsupported("tsvector") @default(dbgenerated("''::tsvector"))
+
   store    Store       @relation(fields: [store_id], references: [id])
   customer Profile     @relation(fields: [customer_id], references: [id])
   lines    OrderLine[]
@@ -56,6 +58,7 @@ model Order {
 model OrderLine {
   id            String  @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
   order_id      String  @db.Uuid
+  seq           BigInt  @default(autoincrement())
   item_id       String  @db.Uuid
   name_snapshot String
   unit_price    Decimal @db.Decimal(8, 2)
@@ -65,4 +68,23 @@ model OrderLine {
   order Order @relation(fields: [order_id], references: [id])
 
   @@map("order_lines")
+}
+
+model PrepAddition {
+  order_id      String   @db.Uuid
+  order_version Int
+  minutes       Int
+  added_at      DateTime @default(dbgenerated("platform_now()")) @db.Timestamptz
+
+  @@id([order_id, order_version])
+  @@map("prep_additions")
+}
+
+model IdempotencyKey {
+  id         Bytes    @id
+  body_hash  Bytes
+  order_id   String   @db.Uuid
+  created_at DateTime @default(dbgenerated("platform_now()")) @db.Timestamptz
+
+  @@map("idempotency_keys")
 }
