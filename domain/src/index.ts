@@ -4,6 +4,7 @@ export * from './announcements';
 export * from './availability';
 export * from './chat';
 export * from './disputes';
+export * from './hours';
 export * from './input';
 export * from './islands';
 export * from './limits';

@@ -28,8 +28,10 @@ export interface Store {
   rejection_reason: string | null;
   pause_until: Instant | null;
   paused_indefinitely: boolean;
-  /** Set while an admin's pause applies. */
+  /** Set while an admin's pause applies, whether of this store or of its island. */
   admin_pause_reason: string | null;
+  /** Which of the two that is. The store's own shows while both apply. */
+  admin_pause_scope: 'store' | 'island' | null;
   /** Set while the automatic pause applies. */
   auto_pause_reason: 'no_device' | 'timed_out' | null;
   pause_when_unheard: boolean;
@@ -45,7 +47,30 @@ export interface Store {
   rating: string | null;
   created_at: Instant;
   availability: Availability;
+  /** False until the week has a range. */
+  has_hours: boolean;
+  /** The label of today's special hours, such as `Christmas Day`. */
+  special_label: string | null;
 }
+
+/** What the customer side may know of a store. */
+export type PublicStore = Pick<
+  Store,
+  | 'id'
+  | 'name'
+  | 'island'
+  | 'address'
+  | 'category'
+  | 'logo_url'
+  | 'phone'
+  | 'usual_prep_minutes'
+  | 'busy_minutes'
+  | 'busy_until'
+  | 'min_order'
+  | 'rating'
+  | 'availability'
+  | 'special_label'
+>;
 
 /** `POST /stores` */
 export interface NewStore extends Pick<

@@ -34,6 +34,7 @@ model Store {
   pause_until          DateTime?   @db.Timestamptz
   paused_indefinitely  Boolean     @default(false)
   admin_pause_reason   String?
+  island_pause_reason  String?
   auto_pause_reason    String?
   pause_when_unheard   Boolean     @default(false)
   pause_after_timeouts Boolean     @default(false)
@@ -43,10 +44,13 @@ model Store {
   min_order            Decimal     @default(0) @db.Decimal(8, 2)
   commission_rate      Decimal     @default(0.15) @db.Decimal(4, 3)
   rating               Decimal?    @db.Decimal(2, 1)
-  created_at           DateTime    @default(dbgenerated("platform_now()")) @db.Timestamptz
+  review_at            DateTime    @default(dbgenerated("platform_now()")) @db.Timestamptz
+  opens_at             DateTime?   @db.Timestamptz
+  created_at           DateTime    @default(dbgenerated("platform_now()")) @db.Timestamptz(3)
 
   owner           Profile        @relation(fields: [owner_id], references: [id])
   opening_hours   OpeningHours[]
+  special_hours   SpecialHours[]
   menu_categories MenuCategory[]
   menu_items      MenuItem[]
   orders          Order[]
@@ -64,4 +68,26 @@ model OpeningHours {
   store Store @relation(fields: [store_id], references: [id])
 
   @@map("opening_hours")
+}
+
+model SpecialHours {
+  store_id String     @db.Uuid
+  day      DateTime   @db.Date
+  label    String?
+  opens    DateTime[] @db.Time
+  closes   DateTime[] @db.Time
+
+  store Store @relation(fields: [store_id], references: [id])
+
+  @@id([store_id, day])
+  @@map("special_hours")
+}
+
+model IslandPause {
+  id         String   @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
+  island     Island   @unique
+  reason     String
+  created_at DateTime @default(dbgenerated("platform_now()")) @db.Timestamptz(3)
+
+  @@map("island_pauses")
 }
