@@ -47,6 +47,14 @@ model SignIn {
   @@map("sign_ins")
 }
 
+model Attempt {
+  key       String   @id
+  count     Int
+  resets_at DateTime @db.Timestamptz
+
+  @@map("attempts")
+}
+
 model Secret {
   name  String @id
   value String
@@ -60,7 +68,7 @@ model AuditLog {
   action     String
   target_id  String   @db.Uuid
   detail     String   @default("")
-  created_at DateTime @default(dbgenerated("platform_now()")) @db.Timestamptz
+  created_at DateTime @default(dbgenerated("platform_now()")) @db.Timestamptz(3)
 
   admin Profile @relation(fields: [admin_id], references: [id])
 

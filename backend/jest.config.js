@@ -1,0 +1,30 @@
+const { compilerOptions: base } = require('../tsconfig.base.json');
+const { compilerOptions: own } = require('./tsconfig.json');
+
+module.exports = {
+  roots: ['<rootDir>/test'],
+  testRegex: '\\.spec\\.ts$',
+  testTimeout: 120_000,
+  // Each file loads the whole server, and Jest keeps every copy.
+  workerIdleMemoryLimit: process.argv.includes('-i') ? undefined : '1GB',
+  setupFiles: ['reflect-metadata'],
+  transform: {
+    '\\.ts$': [
+      'ts-jest',
+      {
+        diagnostics: false,
+        // As CommonJS, `import()` becomes `require`, and Jest needs no experimental flag.
+        tsconfig: {
+          ...base,
+          ...own,
+          module: 'commonjs',
+          moduleResolution: 'node10',
+        },
+      },
+    ],
+  },
+  moduleNameMapper: {
+    '^@food-delivery/domain$': '<rootDir>/../domain/src',
+    '^node-pg-migrate$': '<rootDir>/test/support/node-pg-migrate.js',
+  },
+};

@@ -1,0 +1,18 @@
+import { Controller, Get } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { Access } from '../access/access.decorator';
+import { HealthService, type Health } from './health.service';
+
+@Controller('health')
+export class HealthController {
+  constructor(private readonly health: HealthService) {}
+
+  @Get()
+  @Access('public')
+  @ApiOperation({
+    summary: '200 when the server can take orders, otherwise 503',
+  })
+  check(): Promise<Health> {
+    return this.health.check();
+  }
+}

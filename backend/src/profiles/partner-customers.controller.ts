@@ -1,0 +1,18 @@
+import type { Profile } from '@food-delivery/domain';
+import { Body, Controller, Post } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { Access } from '../access/access.decorator';
+import { NewCustomerDto } from './dto/profile.dto';
+import { ProfilesService } from './profiles.service';
+
+@Controller('partner/customers')
+export class PartnerCustomersController {
+  constructor(private readonly profiles: ProfilesService) {}
+
+  @Post()
+  @Access('partner')
+  @ApiOperation({ summary: 'Add a customer' })
+  create(@Body() customer: NewCustomerDto): Promise<Profile> {
+    return this.profiles.createCustomer(customer);
+  }
+}

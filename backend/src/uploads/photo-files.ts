@@ -1,0 +1,10 @@
+import type { Uuid } from '@food-delivery/domain';
+import { join } from 'node:path';
+
+export function photosFolder(dataDir: string): string {
+  return join(dataDir, 'photos');
+}
+
+export function photoFile(dataDir: string, id: Uuid): string {
+  return join(photosFolder(dataDir), `${id}.jpg`);
+}
