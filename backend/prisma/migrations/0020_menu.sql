@@ -22,7 +22,7 @@ create table menu_items (
   updated_at timestamptz not null default platform_now(),
   check (deleted or category_id is not null)
 );
-create index on menu_items (store_id, name, id);
+create index on menu_items (store_id, lower(name), id);
 create index on menu_items (category_id);
 create index on menu_items (sold_out_until) where sold_out_until is not null;
 

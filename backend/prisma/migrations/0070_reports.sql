@@ -82,5 +82,7 @@ language sql stable parallel safe as $$
     ), 0), 4),
     round(extract(epoch from avg(ready_at - accepted_at)) / 60, 1)
   from orders
-  where store_id = store and placed_at >= island_midnight(island_date(platform_now()) - 29)
+  -- Naming every status lets the board's index narrow the dates.
+  where store_id = store and status = any (enum_range(null::order_status))
+    and placed_at >= island_midnight(island_date(platform_now()) - 29)
 $$;

@@ -1,0 +1,60 @@
+import type { MenuItem, Page } from '@food-delivery/domain';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  Patch,
+  Post,
+  Query,
+} from '@nestjs/common';
+import { ApiTags } from '@nestjs/swagger';
+import { Access } from '../access/access.decorator';
+import { CurrentCaller, type Caller } from '../access/caller';
+import { IdParam } from '../input/params';
+import { ItemChangesDto, NewItemDto } from './dto/item.dto';
+import { MenuQueryDto } from './dto/menu-query.dto';
+import { ItemsService } from './items.service';
+
+@ApiTags('Menu')
+@Controller('menu-items')
+export class ItemsController {
+  constructor(private readonly items: ItemsService) {}
+
+  @Get()
+  @Access('vendor', 'admin')
+  list(
+    @CurrentCaller() caller: Caller,
+    @Query() query: MenuQueryDto,
+  ): Promise<Page<MenuItem>> {
+    return this.items.list(caller, query);
+  }
+
+  @Post()
+  @Access('vendor')
+  add(
+    @CurrentCaller() caller: Caller,
+    @Body() item: NewItemDto,
+  ): Promise<MenuItem> {
+    return this.items.add(caller, item);
+  }
+
+  @Patch(':id')
+  @Access('vendor', 'admin')
+  change(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Body() changes: ItemChangesDto,
+  ): Promise<MenuItem> {
+    return this.items.change(caller, id, changes);
+  }
+
+  @Delete(':id')
+  @Access('vendor')
+  remove(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+  ): Promise<MenuItem> {
+    return this.items.remove(caller, id);
+  }
+}

@@ -1,0 +1,19 @@
+import type { Menu } from '@food-delivery/domain';
+import { Controller, Get } from '@nestjs/common';
+import { ApiTags } from '@nestjs/swagger';
+import { Access } from '../access/access.decorator';
+import { CurrentCaller, type Caller } from '../access/caller';
+import { IdParam } from '../input/params';
+import { MenuService } from './menu.service';
+
+@ApiTags('Menu')
+@Access('vendor', 'admin')
+@Controller('stores/:id/menu')
+export class MenuController {
+  constructor(private readonly menus: MenuService) {}
+
+  @Get()
+  read(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<Menu> {
+    return this.menus.forStaff(caller, id);
+  }
+}
