@@ -62,13 +62,13 @@ export interface StorePerformance {
   average_prep_minutes: number | null;
 }
 
-export type RangeProblem = 'backwards' | 'too_long';
+export type ReportRangeProblem = 'backwards' | 'too_long';
 
 /** Why a report can't cover a range, or null if it can. */
 export function reportRangeProblem({
   from,
   to,
-}: DateRange): RangeProblem | null {
+}: DateRange): ReportRangeProblem | null {
   if (to < from) return 'backwards';
   const anniversary = `${Number(from.slice(0, 4)) + LIMITS.reportYears}${from.slice(4)}`;
   return to > anniversary ? 'too_long' : null;

@@ -4,7 +4,7 @@ import {
   type DateRange,
   type Earnings,
   type PlatformReport,
-  type RangeProblem,
+  type ReportRangeProblem,
   type StorePerformance,
   type TopItem,
 } from '@food-delivery/domain';
@@ -17,7 +17,7 @@ import type { EarningsQueryDto } from './dto/report-query.dto';
 
 const TOP_ROWS = 10;
 
-const RANGE_PROBLEMS: Record<RangeProblem, string> = {
+const RANGE_PROBLEMS: Record<ReportRangeProblem, string> = {
   backwards: 'The last day can’t be before the first.',
   too_long: `Choose a range of at most ${LIMITS.reportYears} years.`,
 };
