@@ -1,0 +1,41 @@
+import { hash } from 'node:crypto';
+import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
+import { ApiHeader } from '@nestjs/swagger';
+import type { Request } from 'express';
+import { invalid } from '../errors/api-error';
+
+const HEADER = 'Idempotency-Key';
+const KEY_LIMIT = 255;
+
+export const IdempotencyKey = createParamDecorator(
+  (_: unknown, context: ExecutionContext): string | undefined => {
+    const key = context.switchToHttp().getRequest<Request>().get(HEADER);
+    if (key !== undefined && (key === '' || key.length > KEY_LIMIT)) {
+      throw invalid({ [HEADER]: `Use 1 to ${KEY_LIMIT} characters.` });
+    }
+    return key;
+  },
+);
+
+export const Idempotent = (): MethodDecorator =>
+  ApiHeader({
+    name: HEADER,
+    required: false,
+    description:
+      'A repeat with the same key and body returns the order and has no second effect.',
+  });
+
+/**
+ * The last two arguments of each order command in SQL. `scope` names the caller and the route that
+ * own the key. `body` is the parsed values, so that spacing and the order of fields do not matter.
+ */
+export function idempotencyHashes(
+  key: string | undefined,
+  scope: string[],
+  body: unknown[],
+): [Buffer, Buffer] | [null, null] {
+  if (key === undefined) return [null, null];
+  const digest = (parts: unknown[]): Buffer =>
+    hash('sha256', JSON.stringify(parts), 'buffer');
+  return [digest([...scope, key]), digest(body)];
+}
