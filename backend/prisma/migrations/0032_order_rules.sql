@@ -30,7 +30,7 @@ declare
   store stores;
 begin
   if new.status <> 'placed' then
-    raise exception using errcode = 'FD422', hint = 'invalid_input', column = 'status',
+    raise exception using errcode = 'FD422', hint = 'invalid', column = 'status',
       message = 'A new order must be placed.';
   end if;
 
@@ -78,7 +78,7 @@ begin
     raise exception using errcode = 'FD403', hint = 'store_suspended',
       message = 'A suspended store cannot accept orders.';
   elsif minutes not between 5 and 90 then
-    raise exception using errcode = 'FD422', hint = 'invalid_input', column = 'prep_minutes',
+    raise exception using errcode = 'FD422', hint = 'invalid', column = 'prep_minutes',
       message = 'Enter a whole number from 5 to 90.';
   end if;
   return minutes;

@@ -118,10 +118,10 @@ begin
 
     -- Checked after the state, so that a move which is no longer possible is told so.
     if target = 'accepted' and minutes is null then
-      raise exception using errcode = 'FD422', hint = 'invalid_input', column = 'prep_minutes',
+      raise exception using errcode = 'FD422', hint = 'invalid', column = 'prep_minutes',
         message = 'Say how many minutes the order needs.';
     elsif target in ('rejected', 'cancelled') and party <> 'customer' and reason is null then
-      raise exception using errcode = 'FD422', hint = 'invalid_input', column = 'reason',
+      raise exception using errcode = 'FD422', hint = 'invalid', column = 'reason',
         message = 'Give a reason.';
     end if;
   end if;

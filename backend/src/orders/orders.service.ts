@@ -6,7 +6,7 @@ import {
   type Uuid,
 } from '@food-delivery/domain';
 import { Injectable } from '@nestjs/common';
-import type { QueryConfig } from 'pg';
+import { DatabaseError, type QueryConfig } from 'pg';
 import type { Caller } from '../access/caller';
 import { scopeOwner } from '../access/scope';
 import { AuditService } from '../audit/audit.service';
@@ -51,14 +51,16 @@ export class OrdersService {
       order.lines.map((line) => line.qty),
       order.lines.map((line) => line.options || null),
     ];
-    const { rows } = await this.sql.query<{ document: JsonText }>({
-      name: 'place_order',
-      text: 'select place_order($1, $2, $3, $4, $5, $6, $7, $8, $9) as document',
-      values: [
-        ...values,
-        ...idempotencyHashes(key, [PARTNER, 'place'], values),
-      ],
-    });
+    const { rows } = await this.sql
+      .query<{ document: JsonText }>({
+        name: 'place_order',
+        text: 'select place_order($1, $2, $3, $4, $5, $6, $7, $8, $9) as document',
+        values: [
+          ...values,
+          ...idempotencyHashes(key, [PARTNER, 'place'], values),
+        ],
+      })
+      .catch(addRefusalReason);
     return rows[0]!.document;
   }
 
@@ -191,4 +193,11 @@ function moveQuery(
       ...idempotencyHashes(key, [moverId, 'transition', id], values),
     ],
   };
+}
+
+function addRefusalReason(error: unknown): never {
+  if (error instanceof DatabaseError && error.hint === 'store_not_accepting') {
+    throw conflict(error.hint, error.message, { reason: error.detail });
+  }
+  throw error;
 }
