@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const chatQueueSlice = createSlice({
+  name: 'chatQueue',
+  initialState: {},
+  reducers: {},
+});
