@@ -26,6 +26,10 @@ export interface Dispute {
   order_id: Uuid;
   order_number: number;
   order_total: Money;
+  /** The order's total, less its refunds so far. */
+  refundable: Money;
+  /** The order's chat, if it has one. */
+  thread_id: Uuid | null;
   store_id: Uuid;
   store_name: string;
   opened_by: Uuid;
@@ -43,10 +47,6 @@ export interface Dispute {
 
 /** `GET /disputes/:id`, and the reply to a change. */
 export interface DisputeDetail extends Dispute {
-  /** The order's total, less its refunds so far. */
-  refundable: Money;
-  /** The order's chat, if it has one. */
-  thread_id: Uuid | null;
   /** The report's photos, then the order chat's. */
   evidence_urls: string[];
 }

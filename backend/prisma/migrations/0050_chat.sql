@@ -123,3 +123,26 @@ begin
 end $$;
 create trigger notify_unread after update of vendor_unread, admin_unread on chat_threads
 for each row execute function notify_unread();
+
+-- Subqueries rather than joins: they run only for the rows of a page.
+create view thread_details as
+select t.*, s.owner_id, s.name as store_name,
+  (select number from orders where id = t.order_id) as order_number,
+  (
+    select case t.kind when 'order' then split_part(btrim(full_name), ' ', 1) else full_name end
+    from profiles where id = t.customer_id
+  ) as customer_name,
+  (
+    select jsonb_build_object('sender_id', sender_id, 'body', left(body, 200), 'photo_url', photo_url)
+    from messages where thread_id = t.id order by created_at desc limit 1
+  ) as last_message
+from chat_threads t
+left join stores s on s.id = t.store_id;
+
+create view message_details as
+select m.*, t.kind as thread_kind, s.owner_id, p.role as sender_role,
+  case when m.sender_id = s.owner_id then s.name else split_part(btrim(p.full_name), ' ', 1) end as sender_name
+from messages m
+join chat_threads t on t.id = m.thread_id
+join profiles p on p.id = m.sender_id
+left join stores s on s.id = t.store_id;

@@ -99,3 +99,12 @@ begin
 end $$;
 create trigger notify_dispute after insert or update on disputes
 for each row execute function notify_dispute();
+
+create view dispute_details as
+select d.*, o.number as order_number, o.total as order_total, o.store_id, s.name as store_name, s.owner_id,
+  (select role from profiles where id = d.opened_by) as opened_by_role,
+  (select id from chat_threads where order_id = d.order_id) as thread_id,
+  refundable_amount(d.order_id) as refundable
+from disputes d
+join orders o on o.id = d.order_id
+join stores s on s.id = o.store_id;

@@ -22,6 +22,7 @@ model Announcement {
   audience  AnnouncementAudience
   send_at   DateTime             @default(dbgenerated()) @db.Timestamptz(3)
   status    AnnouncementStatus   @default(scheduled)
+  client_id String?              @unique @db.Uuid
 
   @@map("announcements")
 }

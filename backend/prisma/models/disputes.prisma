@@ -30,3 +30,28 @@ model Dispute {
 
   @@map("disputes")
 }
+
+/// A view: a dispute with its order, its store and what can still be refunded.
+model DisputeDetail {
+  id             String          @id @db.Uuid
+  order_id       String          @db.Uuid
+  opened_by      String          @db.Uuid
+  reason         String
+  photo_urls     String[]
+  status         DisputeStatus
+  outcome        DisputeOutcome?
+  refund_amount  Decimal?        @db.Decimal(12, 2)
+  admin_notes    String
+  created_at     DateTime        @db.Timestamptz(3)
+  resolved_at    DateTime?       @db.Timestamptz
+  order_number   Int
+  order_total    Decimal         @db.Decimal(12, 2)
+  store_id       String          @db.Uuid
+  store_name     String
+  owner_id       String          @db.Uuid
+  opened_by_role Role
+  thread_id      String?         @db.Uuid
+  refundable     Decimal
+
+  @@map("dispute_details")
+}

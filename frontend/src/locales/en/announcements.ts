@@ -1,1 +1,31 @@
-export const announcements = {};
+export const announcements = {
+  title: 'Announcements',
+  empty: 'No announcements yet',
+  vendorEmptyHint: 'News from the platform appears here.',
+  adminEmptyHint: 'Those you send or schedule are listed here.',
+  compose: 'New announcement',
+  titleField: 'Title',
+  bodyField: 'Message',
+  used: (count: number, most: number) => `${count} of ${most} characters`,
+  audience: 'Audience',
+  audiences: {
+    vendors: 'All vendors',
+    customers: 'All customers',
+    all: 'Everyone',
+  },
+  when: 'When',
+  now: 'Now',
+  later: 'Later',
+  date: 'Date',
+  time: 'Time',
+  timeHint: 'Turks and Caicos time',
+  tooSoon: (minutes: number) =>
+    `Choose a time at least ${minutes} minutes from now.`,
+  sendNow: 'Send now',
+  schedule: 'Schedule',
+  history: 'Past and scheduled',
+  statuses: { scheduled: 'Scheduled', sent: 'Sent', failed: 'Failed' },
+  withdraw: 'Withdraw',
+  withdrawQuestion: 'Withdraw this announcement?',
+  withdrawWarning: (title: string) => `“${title}” will not be sent.`,
+};

@@ -1,3 +1,40 @@
 import type { chat as english } from '../en/chat';
 
-export const chat: typeof english = {};
+export const chat: typeof english = {
+  chatsTitle: 'Chats',
+  supportTitle: 'Bandeja de soporte',
+  support: 'Soporte',
+  contactSupport: 'Contactar a soporte',
+  whichStore: '¿Sobre qué tienda es?',
+  chatWithCustomer: 'Chatear con el cliente',
+  customer: 'Cliente',
+  vendor: 'Comercio',
+  order: (number) => `Pedido #${number}`,
+  viewOrder: 'Ver pedido',
+  noChats: 'Aún no hay chats',
+  noChatsHint:
+    'Aquí aparecen los mensajes de los clientes. También puedes iniciar un chat desde un pedido.',
+  noTickets: 'No hay mensajes de soporte',
+  noTicketsHint: 'Aquí aparecen los mensajes de clientes y comercios.',
+  noMessages: 'Aún no hay mensajes',
+  noMessagesHint: 'Escribe el primero abajo.',
+  unread: (count) =>
+    count === 1 ? '1 mensaje sin leer' : `${count} mensajes sin leer`,
+  you: (text) => `Tú: ${text}`,
+  supportAgent: (name) => (name ? `${name} · Soporte` : 'Soporte'),
+  photo: 'Foto',
+  earlier: 'Ver mensajes anteriores',
+  message: 'Mensaje',
+  send: 'Enviar',
+  addPhoto: 'Agregar una foto',
+  removePhoto: 'Quitar la foto',
+  sending: 'Enviando',
+  sent: 'Enviado',
+  notSent: (reason) => `No se envió. ${reason}`,
+  waiting: (count) => `${count} por enviar`,
+  someNotSent: 'Un mensaje no se envió',
+  retry: 'Reintentar',
+  discard: 'Eliminar',
+  photoLost: 'La foto ya no está en este dispositivo.',
+  offlineHint: 'Los mensajes se enviarán cuando vuelva la conexión.',
+};

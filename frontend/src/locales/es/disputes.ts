@@ -1,3 +1,59 @@
 import type { disputes as english } from '../en/disputes';
 
-export const disputes: typeof english = {};
+export const disputes: typeof english = {
+  title: 'Disputas',
+  detailTitle: 'Disputa',
+  filter: 'Estado',
+  statuses: {
+    open: 'Abierta',
+    investigating: 'En investigación',
+    resolved: 'Resuelta',
+    closed: 'Cerrada',
+  },
+  empty: {
+    open: 'No hay disputas abiertas',
+    investigating: 'No hay nada en investigación',
+    resolved: 'No hay disputas resueltas',
+    closed: 'No hay disputas cerradas',
+  },
+  emptyHint:
+    'Los problemas que reportan comercios y clientes aparecen en Abierta.',
+  outcomes: {
+    none: 'Sin acción',
+    partial_refund: 'Reembolso parcial',
+    full_refund: 'Reembolso total',
+  },
+  openedBy: {
+    vendor: 'Reportada por el comercio',
+    customer: 'Reportada por el cliente',
+    admin: 'Abierta por un administrador',
+  },
+  report: 'Reportar un problema',
+  problems: 'Problemas reportados',
+  whatHappened: '¿Qué salió mal?',
+  photos: 'Fotos (opcional)',
+  sendReport: 'Enviar reporte',
+  underReview: 'Soporte lo está revisando. El resultado aparecerá aquí.',
+  messages: 'Mensajes',
+  noMessages: 'Este pedido no tiene mensajes.',
+  openChat: 'Abrir el chat',
+  evidence: 'Evidencia',
+  evidencePhoto: (position) => `Foto de evidencia ${position}`,
+  noEvidence: 'No hay fotos en el reporte ni en el chat del pedido.',
+  notes: 'Notas',
+  notesHint: 'Solo los administradores ven las notas.',
+  newNote: 'Nueva nota',
+  addNote: 'Agregar nota',
+  resolution: 'Resolución',
+  outcome: 'Resultado',
+  chooseOutcome: 'Elige un resultado.',
+  refundAmount: 'Monto del reembolso',
+  refundable: (amount) => `Se puede reembolsar hasta ${amount}.`,
+  refundBounds: (most) => `Ingresa un reembolso de entre $0.00 y ${most}.`,
+  fullRefund: (amount) => `Se reembolsarán ${amount}.`,
+  resolveHint:
+    'El resultado es definitivo. Los reembolsos se registran aquí y se pagan por separado.',
+  resolve: 'Resolver',
+  resolvedOn: (when) => `Resuelta: ${when}`,
+  close: 'Cerrar disputa',
+};

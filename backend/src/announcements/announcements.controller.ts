@@ -1,0 +1,51 @@
+import type { Announcement, Page } from '@food-delivery/domain';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  Post,
+  Query,
+} from '@nestjs/common';
+import { ApiTags } from '@nestjs/swagger';
+import { Access } from '../access/access.decorator';
+import { CurrentCaller, type Caller } from '../access/caller';
+import { PageQueryDto } from '../input/paging';
+import { IdParam } from '../input/params';
+import { AnnouncementsService } from './announcements.service';
+import { CreateAnnouncementDto } from './dto/announcement.dto';
+
+@ApiTags('Announcements')
+@Controller('announcements')
+export class AnnouncementsController {
+  constructor(private readonly announcements: AnnouncementsService) {}
+
+  @Get()
+  @Access('vendor', 'admin')
+  list(
+    @CurrentCaller() caller: Caller,
+    @Query() query: PageQueryDto,
+  ): Promise<Page<Announcement>> {
+    return this.announcements.list(caller.role, query);
+  }
+
+  @Post()
+  @Access('admin')
+  create(
+    @CurrentCaller() admin: Caller,
+    @Body() dto: CreateAnnouncementDto,
+  ): Promise<Announcement> {
+    return this.announcements.create(admin, dto);
+  }
+
+  @Delete(':id')
+  @Access('admin')
+  @HttpCode(204)
+  withdraw(
+    @CurrentCaller() admin: Caller,
+    @IdParam() id: string,
+  ): Promise<void> {
+    return this.announcements.withdraw(admin, id);
+  }
+}

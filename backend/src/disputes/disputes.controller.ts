@@ -1,0 +1,55 @@
+import type { Dispute, DisputeDetail, Page } from '@food-delivery/domain';
+import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import { ApiTags } from '@nestjs/swagger';
+import { Access } from '../access/access.decorator';
+import { CurrentCaller, type Caller } from '../access/caller';
+import { IdParam } from '../input/params';
+import { DisputesService } from './disputes.service';
+import {
+  ChangeDisputeDto,
+  DisputeQueryDto,
+  OpenDisputeDto,
+} from './dto/dispute.dto';
+
+@ApiTags('Disputes')
+@Controller('disputes')
+export class DisputesController {
+  constructor(private readonly disputes: DisputesService) {}
+
+  @Post()
+  @Access('vendor', 'admin')
+  open(
+    @CurrentCaller() caller: Caller,
+    @Body() dto: OpenDisputeDto,
+  ): Promise<DisputeDetail> {
+    return this.disputes.open(caller, dto);
+  }
+
+  @Get()
+  @Access('vendor', 'admin')
+  list(
+    @CurrentCaller() caller: Caller,
+    @Query() query: DisputeQueryDto,
+  ): Promise<Page<Dispute>> {
+    return this.disputes.list(caller, query);
+  }
+
+  @Get(':id')
+  @Access('vendor', 'admin')
+  get(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+  ): Promise<DisputeDetail> {
+    return this.disputes.get(caller, id);
+  }
+
+  @Patch(':id')
+  @Access('admin')
+  change(
+    @CurrentCaller() admin: Caller,
+    @IdParam() id: string,
+    @Body() dto: ChangeDisputeDto,
+  ): Promise<DisputeDetail> {
+    return this.disputes.change(admin, id, dto);
+  }
+}

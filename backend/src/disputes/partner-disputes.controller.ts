@@ -1,0 +1,18 @@
+import type { Dispute } from '@food-delivery/domain';
+import { Body, Controller, Post } from '@nestjs/common';
+import { ApiTags } from '@nestjs/swagger';
+import { Access } from '../access/access.decorator';
+import { DisputesService } from './disputes.service';
+import { OpenDisputeDto } from './dto/dispute.dto';
+
+@ApiTags('Partner')
+@Access('partner')
+@Controller('partner/disputes')
+export class PartnerDisputesController {
+  constructor(private readonly disputes: DisputesService) {}
+
+  @Post()
+  open(@Body() dto: OpenDisputeDto): Promise<Dispute> {
+    return this.disputes.openForCustomer(dto);
+  }
+}
