@@ -106,3 +106,8 @@ export interface StoreQuery extends PageQuery {
   island?: Island;
   q?: string;
 }
+
+/** From 1 to 5, with at most one decimal. */
+export const RATING_PATTERN = /^(?:[1-4](?:\.\d)?|5(?:\.0)?)$/;
+/** From 0 to 1, with at most three decimals. */
+export const COMMISSION_RATE_PATTERN = /^(?:0(?:\.\d{1,3})?|1(?:\.0{1,3})?)$/;

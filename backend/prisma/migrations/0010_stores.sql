@@ -66,3 +66,8 @@ begin
 end $$;
 create trigger advance_store before update on stores
 for each row when (new.status <> old.status) execute function advance_store();
+
+-- Text as a search compares it: without case or accents.
+create function folded(words text) returns text
+language sql immutable parallel safe
+return lower(regexp_replace(normalize(words, nfkd), '[\u0300-\u036f''\u2019]', '', 'g'));
