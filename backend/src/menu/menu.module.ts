@@ -4,6 +4,7 @@ import { CategoriesService } from './categories.service';
 import { ItemsController } from './items.controller';
 import { ItemsService } from './items.service';
 import { MenuAccessService } from './menu-access.service';
+import { MenuEventsService } from './menu-events.service';
 import { MenuController } from './menu.controller';
 import { MenuService } from './menu.service';
 import { PartnerMenuController } from './partner-menu.controller';
@@ -21,6 +22,7 @@ import { SoldOutService } from './sold-out.service';
   providers: [
     MenuAccessService,
     MenuService,
+    MenuEventsService,
     CategoriesService,
     ItemsService,
     SoldOutService,

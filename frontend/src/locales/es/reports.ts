@@ -1,3 +1,61 @@
 import type { reports as english } from '../en/reports';
 
-export const reports: typeof english = {};
+export const reports: typeof english = {
+  orderCount: (count) =>
+    count === 1 ? '1 pedido' : `${count.toLocaleString('en-US')} pedidos`,
+  earnings: {
+    title: 'Ganancias',
+    net: 'Neto',
+    gross: 'Ventas brutas',
+    commission: 'Comisión de la plataforma',
+    refunds: 'Reembolsos',
+    orders: 'Pedidos',
+    average: 'Pedido promedio',
+    basis: 'Solo pedidos entregados, en el día de la entrega.',
+    salesBy: {
+      day: 'Ventas por día',
+      week: 'Ventas por semana',
+      month: 'Ventas por mes',
+    },
+    noSales: 'No hay pedidos entregados en este período.',
+    earlier: 'Anterior',
+    later: 'Siguiente',
+    chartMissing: 'El gráfico no se cargó. Recarga la página para verlo.',
+    topItems: 'Productos más vendidos',
+    sold: (count) =>
+      count === 1 ? '1 vendido' : `${count.toLocaleString('en-US')} vendidos`,
+  },
+  platform: {
+    title: 'Informes',
+    revenue: 'Ingresos de la plataforma',
+    commission: 'Comisión',
+    refunds: 'Reembolsos',
+    delivery_fees: 'Costos de envío',
+    order_count: 'Pedidos entregados',
+    cancellations: 'Cancelaciones',
+    rejections: 'Rechazos',
+    new_customers: 'Clientes nuevos',
+    new_vendors: 'Comercios nuevos',
+    topVendors: 'Comercios con más ventas',
+    vendor: 'Comercio',
+  },
+  performance: {
+    title: 'Últimos 30 días',
+    acceptance: 'Tasa de aceptación',
+    prep: 'Preparación promedio',
+    minutes: (minutes) => `${minutes} min`,
+  },
+  history: {
+    title: 'Historial de pedidos',
+    search: 'Número de pedido, cliente o producto',
+    status: 'Estado',
+    date: 'Fecha',
+    anyDate: 'Cualquier fecha',
+    byDate: 'Por fecha',
+    anyStatus: 'Cualquier estado',
+    emptyTitle: 'Aún no hay pedidos',
+    emptyBody: 'Aquí se guarda cada pedido que recibe esta tienda.',
+    noMatchTitle: 'Ningún pedido coincide',
+    noMatchBody: 'Prueba con otra búsqueda, otro estado u otro período.',
+  },
+};
