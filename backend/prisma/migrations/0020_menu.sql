@@ -17,6 +17,8 @@ create table menu_items (
   available boolean not null default true,
   sold_out_until timestamptz,
   sold_out_with_category boolean not null default false,
+  -- While its category keeps it off for longer: when it would have returned by itself.
+  own_sold_out_until timestamptz,
   hidden_by_admin boolean not null default false,
   deleted boolean not null default false,
   updated_at timestamptz not null default platform_now(),
@@ -49,6 +51,9 @@ begin
   if new.available then
     new.sold_out_until := null;
     new.sold_out_with_category := false;
+  end if;
+  if not new.sold_out_with_category then
+    new.own_sold_out_until := null;
   end if;
   new.updated_at := platform_now();
   return new;

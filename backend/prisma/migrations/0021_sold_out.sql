@@ -6,15 +6,24 @@ return date_trunc('milliseconds', case span
   when 'end_of_service' then end_of_service(store, platform_now())
 end);
 
--- An item that is off by itself for at least as long keeps its own return, so that
--- neither the category's return nor turning the category back on puts it on sale.
+-- Undoes `sell_out_category`: an item goes back to its own sold-out, if that has not ended.
+create function restore_category(category uuid) returns void
+language sql as $$
+  update menu_items
+  set available = coalesce(own_sold_out_until <= platform_now(), true),
+    sold_out_until = own_sold_out_until, sold_out_with_category = false
+  where category_id = category and sold_out_with_category
+$$;
+
+-- Replaces the category's earlier sold-out. An item that is off for at least as long is left alone.
 create function sell_out_category(category uuid, until timestamptz) returns void
 language sql as $$
-  update menu_items item
-  set available = false, sold_out_until = until, sold_out_with_category = true
+  select restore_category(category);
+  update menu_items
+  set available = false, own_sold_out_until = sold_out_until,
+    sold_out_until = until, sold_out_with_category = true
   where category_id = category and not deleted
-    and (item_is_available(item) or sold_out_with_category
-      or sold_out_until < coalesce(until, 'infinity'))
+    and (available or sold_out_until < coalesce(until, 'infinity'))
 $$;
 
 -- Writing the return down is what tells every device, and readers of the table.

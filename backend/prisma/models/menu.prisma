@@ -21,6 +21,7 @@ model MenuItem {
   available              Boolean   @default(true)
   sold_out_until         DateTime? @db.Timestamptz
   sold_out_with_category Boolean   @default(false)
+  own_sold_out_until     DateTime? @db.Timestamptz
   hidden_by_admin        Boolean   @default(false)
   deleted                Boolean   @default(false)
   updated_at             DateTime  @default(dbgenerated("platform_now()")) @db.Timestamptz

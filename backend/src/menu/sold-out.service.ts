@@ -69,10 +69,7 @@ export class SoldOutService implements OnModuleInit {
 
   async restoreCategory(caller: Caller, id: string): Promise<Page<MenuItem>> {
     await this.access.categoryToEdit(caller, id);
-    await this.prisma.menuItem.updateMany({
-      where: { category_id: id, sold_out_with_category: true },
-      data: { available: true },
-    });
+    await this.prisma.$executeRaw`select restore_category(${id}::uuid)`;
     return this.itemsOf(id);
   }
 
