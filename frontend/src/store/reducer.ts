@@ -8,6 +8,7 @@ import {
 import { alertsSlice } from './alertsSlice';
 import { chatQueueSlice } from './chatQueueSlice';
 import { connectionSlice } from './connectionSlice';
+import { gateSlice } from './gateSlice';
 import { doneAt, isActive, ordersSlice } from './ordersSlice';
 import {
   CACHE_WRITE_DELAY_MS,
@@ -62,6 +63,9 @@ export function createReducer() {
       'chatQueue',
       wiped(chatQueueSlice.reducer, authorChanges),
     ),
+    gate: persisted('gate', gateSlice.reducer, {
+      whitelist: ['failures', 'credential'],
+    }),
     alerts: alertsSlice.reducer,
   });
 }

@@ -1,5 +1,8 @@
+import { useAppSelector } from '@/hooks/useAppState';
 import { ScreenStack } from './ScreenStack';
 
+/** No admin screen is mounted while the gate is closed. */
 export function AdminStack() {
-  return <ScreenStack guard={(screen) => screen} />;
+  const unlocked = useAppSelector((state) => state.gate.unlocked);
+  return <ScreenStack guard={(screen) => unlocked && screen} />;
 }

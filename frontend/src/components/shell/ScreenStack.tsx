@@ -1,11 +1,11 @@
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useText } from '@/hooks/useText';
 import { CrashBoundary } from './CrashBoundary';
 
 type ScreenStackProps = {
   /** Decides what shows in a route's place. */
-  guard: (screen: ReactElement, routeName: string) => ReactElement;
+  guard: (screen: ReactElement, routeName: string) => ReactNode;
 };
 
 export function ScreenStack({ guard }: ScreenStackProps) {

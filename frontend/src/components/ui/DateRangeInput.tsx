@@ -9,6 +9,7 @@ import {
   RANGE_PRESETS,
   resolveRange,
   type RangeChoice,
+  type RangePreset,
 } from '@/hooks/useDateRange';
 import { useIslandToday } from '@/hooks/useIslandTime';
 import { useText } from '@/hooks/useText';
@@ -43,7 +44,7 @@ export function DateRangeInput({ value, onChange }: DateRangeInputProps) {
 
   return (
     <Column>
-      <ChoiceChips
+      <ChoiceChips<RangePreset | 'custom'>
         label={dates.range}
         options={[...RANGE_PRESETS, 'custom' as const].map((preset) => ({
           value: preset,

@@ -26,6 +26,8 @@ type PhotoProps = {
   icon?: IconName;
   /** A tap shows the whole photo. */
   zoom?: boolean;
+  /** A logo or a menu photo, which loads faster because it needs no token. */
+  isPublic?: boolean;
 };
 
 export function Photo({
@@ -36,9 +38,10 @@ export function Photo({
   fit = 'cover',
   icon = 'image',
   zoom,
+  isPublic = false,
 }: PhotoProps) {
   const { photo } = useText().common;
-  const { source, failed, onError } = usePhotoSource(url);
+  const { source, failed, onError } = usePhotoSource(url, isPublic);
   const { height } = useWindowDimensions();
   const [enlarged, setEnlarged] = useState(false);
 

@@ -1,6 +1,98 @@
+import {
+  STORE_STATUSES,
+  type Store,
+  type StoreStatus,
+} from '@food-delivery/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StoreIdentity } from '@/components/accounts/StoreIdentity';
+import { AdminPause } from '@/components/stores/AdminPause';
+import { Card } from '@/components/ui/Card';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { Icon } from '@/components/ui/Icon';
+import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useText } from '@/hooks/useText';
+import { useVendorList } from '@/hooks/useVendors';
+import { colors } from '@/styles/tokens';
+import { StatusActions } from './StatusActions';
 
 export function VendorsScreen() {
-  return <Screen title={useText().common.navigation.vendors} />;
+  const { common, vendors } = useText();
+  const [status, setStatus] = useState<StoreStatus>();
+  const [words, setWords] = useState('');
+  const list = useVendorList({ status, q: words || undefined });
+
+  return (
+    <Screen title={common.navigation.vendors} scroll={false}>
+      <PagedList
+        {...list}
+        keyOf={({ id }) => id}
+        renderItem={(store) => <VendorCard store={store} />}
+        header={
+          <>
+            <SearchField label={vendors.search} onSearch={setWords} />
+            <ChoiceChips<StoreStatus | undefined>
+              scroll
+              label={vendors.status}
+              options={[
+                { value: undefined, label: common.all },
+                ...STORE_STATUSES.map((value) => ({
+                  value,
+                  label: common.storeStatus[value],
+                })),
+              ]}
+              value={status}
+              onChange={setStatus}
+            />
+            <AdminPause />
+          </>
+        }
+        empty={
+          status || words
+            ? {
+                icon: 'search',
+                title: vendors.noMatch,
+                message: vendors.noMatchMessage,
+              }
+            : {
+                icon: 'store',
+                title: vendors.empty,
+                message: vendors.emptyMessage,
+              }
+        }
+      />
+    </Screen>
+  );
+}
+
+type VendorCardProps = { store: Store };
+
+function VendorCard({ store }: VendorCardProps) {
+  const { common, vendors } = useText();
+  return (
+    <Card>
+      <Touchable
+        aria-label={vendors.open(store.name, common.storeStatus[store.status])}
+        onPress={() => router.push(`/admin/vendors/${store.id}`)}
+      >
+        <Row>
+          <Column grow gap="sm">
+            <StoreIdentity store={store} />
+            <Text variant="small">
+              {[store.owner_name, store.owner_email]
+                .filter(Boolean)
+                .join(' · ')}
+            </Text>
+          </Column>
+          <Icon name="chevron-right" color={colors.muted} />
+        </Row>
+      </Touchable>
+      {store.status === 'pending' && <StatusActions store={store} />}
+    </Card>
+  );
 }

@@ -49,6 +49,7 @@ export const common = {
   failure: {
     network: 'Can’t reach the server. Check your connection.',
     timeout: 'The server took too long to answer.',
+    server: 'The server has a problem. Try again in a moment.',
     unknown: 'Something went wrong.',
     notLoaded: 'This didn’t load',
   },
@@ -80,6 +81,12 @@ export const common = {
   notFound: {
     title: 'There is no such page',
     message: 'The link may be old or mistyped.',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    confirm: 'Discard',
+    keep: 'Keep editing',
   },
   goHome: 'Go to the start',
   dates: {

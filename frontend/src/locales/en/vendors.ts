@@ -1,1 +1,48 @@
-export const vendors = {};
+export const vendors = {
+  search: 'Search by store, owner or e-mail',
+  status: 'Status',
+  empty: 'No vendors yet',
+  emptyMessage: 'A store appears here when its owner sends it for review.',
+  noMatch: 'No vendors match',
+  noMatchMessage: 'Try another word or another status.',
+  review: 'Vendor Review',
+  open: (store: string, status: string) => `${store}, ${status}`,
+  owner: 'Owner',
+  applied: 'Applied',
+  rating: 'Rating',
+  ratingOutOf: (rating: string) => `${rating} of 5`,
+  noRatings: 'No ratings yet',
+  noDocuments: 'No documents were added.',
+  document: (position: number) => `Document ${position}`,
+  moves: {
+    approve: 'Approve',
+    reject: 'Reject',
+    suspend: 'Suspend',
+    reinstate: 'Reinstate',
+  },
+  moved: (store: string, status: string) => `${store}: ${status}`,
+  rejectTitle: (store: string) => `Reject ${store}?`,
+  rejectHint: 'The owner sees this, and can fix it and resubmit.',
+  suspendTitle: (store: string) => `Suspend ${store}?`,
+  suspendMessage:
+    'It can’t take new orders or edit its menu until you reinstate it. It can finish the orders it has accepted.',
+  commission: {
+    title: 'Commission',
+    label: 'Commission rate (%)',
+    hint: 'Applies to orders placed from now on.',
+    invalid: 'Enter a percentage from 0 to 100, like 15 or 12.5.',
+    save: 'Save rate',
+  },
+  password: {
+    title: 'Owner’s password',
+    explanation:
+      'For an owner who can’t sign in. Give it to them yourself: nothing is e-mailed.',
+    issue: 'Issue temporary password',
+    confirmTitle: (email: string) => `Replace the password of ${email}?`,
+    confirmMessage:
+      'All their devices are signed out, so orders will not ring until they sign in again.',
+    confirm: 'Replace password',
+    issued: 'Temporary password',
+    shownOnce: 'It is shown only now. The owner can change it in Profile.',
+  },
+};

@@ -68,6 +68,7 @@ export const common: typeof english = {
   failure: {
     network: 'No se puede contactar al servidor. Revisa tu conexión.',
     timeout: 'El servidor tardó demasiado en responder.',
+    server: 'El servidor tiene un problema. Inténtalo en un momento.',
     unknown: 'Algo salió mal.',
     notLoaded: 'No se pudo cargar',
   },
@@ -99,6 +100,12 @@ export const common: typeof english = {
   notFound: {
     title: 'Esta página no existe',
     message: 'Puede que el enlace sea antiguo o esté mal escrito.',
+  },
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que escribiste no se ha guardado.',
+    confirm: 'Descartar',
+    keep: 'Seguir editando',
   },
   goHome: 'Ir al inicio',
   dates: {
