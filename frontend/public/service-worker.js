@@ -12,7 +12,8 @@ const RELEASES_KEPT = 2;
 
 async function saveRelease() {
   const cache = await caches.open(RELEASE.id);
-  await cache.addAll(RELEASE.files);
+  // All of the files are saved, or none.
+  if (!(await cache.match(PAGE))) await cache.addAll(RELEASE.files);
 }
 
 async function dropOldReleases() {
@@ -57,7 +58,13 @@ async function openInApp(path) {
 
 self.addEventListener('install', (event) => {
   self.skipWaiting();
-  if (RELEASE) event.waitUntil(saveRelease());
+  // An update takes over only once it is saved. The first worker can't wait for that: notifications need it.
+  if (RELEASE && self.registration.active) event.waitUntil(saveRelease());
+});
+
+// The app asks at each launch, which also makes up for a download that failed.
+self.addEventListener('message', (event) => {
+  if (RELEASE && event.data === 'save') event.waitUntil(saveRelease());
 });
 
 self.addEventListener('activate', (event) => {
