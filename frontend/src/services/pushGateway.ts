@@ -54,10 +54,13 @@ export class LocalPushGateway implements PushGateway {
     return () => this.openers.delete(listener);
   }
 
-  /** Tells the screens, and raises a system notification if none is showing. */
-  deliver(notice: Notice): void {
+  /** Tells the screens. By default it also raises a system notification when the app is out of sight. */
+  deliver(
+    notice: Notice,
+    { notify = AppState.currentState === 'background' } = {},
+  ): void {
     for (const receive of this.receivers) receive(notice);
-    if (AppState.currentState === 'background') void this.raise(notice);
+    if (notify) void this.raise(notice);
   }
 
   /** Raises a system notification wherever the app is. Resolves with whether it went out. */

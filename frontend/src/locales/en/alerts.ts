@@ -35,7 +35,7 @@ export const alerts = {
   },
   bar: {
     waiting: orders,
-    view: 'View',
+    openNext: 'Open the next one',
     silence: 'Silence',
     silenced: 'Silenced for a minute',
     start: 'Start taking orders',
@@ -66,11 +66,13 @@ export const alerts = {
     notifications: 'Notifications',
     battery: 'Battery saving',
     ready: 'Ready',
-    connected: 'Connected',
     off: 'Off',
-    blocked: 'Blocked',
-    notAllowed: 'Not allowed yet',
-    unavailable: 'Not available',
+    permissions: {
+      refused: 'Blocked',
+      undecided: 'Not allowed yet',
+      unsupported: 'Not available',
+    },
+    soundSteps: 'Press the button at the foot of the screen to turn it on.',
     exempt: 'Exempt',
     restricted: 'May stop alerts',
     batterySteps:
@@ -81,7 +83,7 @@ export const alerts = {
     testHint:
       'It rings on every connected device. If you hear nothing, turn the volume up.',
     testArrived: 'The test alert reached this device.',
-    testLost: 'The test alert has not reached this device.',
+    testAwaited: 'Sent. It has not reached this device yet.',
     otherDevices: 'Your other devices',
     noOtherDevices: 'None. Sign in on a second device, and both will ring.',
     unknownDevice: 'Unknown device',
@@ -94,18 +96,20 @@ export const alerts = {
   },
   autoPause: {
     title: 'Automatic pause',
-    pause_when_unheard: 'Pause when no device is listening',
-    pause_when_unheardHint:
-      'After 5 minutes. The store reopens when a device returns.',
-    pause_after_timeouts: 'Pause after two unanswered orders',
-    pause_after_timeoutsHint:
-      'When two in a row time out. It stays paused until you reopen.',
+    pause_when_unheard: {
+      label: 'Pause when no device is listening',
+      hint: 'After 5 minutes. The store reopens when a device returns.',
+    },
+    pause_after_timeouts: {
+      label: 'Pause after two unanswered orders',
+      hint: 'When two in a row time out. It stays paused until you reopen.',
+    },
   },
   unheard: {
-    title: (count: number, more: boolean) =>
+    title: (count: number) =>
       count === 1
         ? '1 open store has no device listening'
-        : `${count}${more ? '+' : ''} open stores have no device listening`,
+        : `${count} open stores have no device listening`,
     since: (when: string) => `since ${when}`,
     call: 'Call',
     callStore: (store: string) => `Call ${store}`,

@@ -35,7 +35,7 @@ export const alerts: typeof english = {
   bar: {
     waiting: (count) =>
       count === 1 ? '1 pedido nuevo' : `${count} pedidos nuevos`,
-    view: 'Ver',
+    openNext: 'Abrir el siguiente',
     silence: 'Silenciar',
     silenced: 'En silencio por un minuto',
     start: 'Empezar a recibir pedidos',
@@ -66,11 +66,13 @@ export const alerts: typeof english = {
     notifications: 'Notificaciones',
     battery: 'Ahorro de batería',
     ready: 'Listo',
-    connected: 'Conectado',
     off: 'Desactivado',
-    blocked: 'Bloqueadas',
-    notAllowed: 'Falta el permiso',
-    unavailable: 'No disponibles',
+    permissions: {
+      refused: 'Bloqueadas',
+      undecided: 'Falta el permiso',
+      unsupported: 'No disponibles',
+    },
+    soundSteps: 'Presiona el botón al pie de la pantalla para activarlo.',
     exempt: 'Sin restricciones',
     restricted: 'Puede detener las alertas',
     batterySteps:
@@ -81,7 +83,7 @@ export const alerts: typeof english = {
     testHint:
       'Suena en todos los dispositivos conectados. Si no oyes nada, sube el volumen.',
     testArrived: 'La alerta de prueba llegó a este dispositivo.',
-    testLost: 'La alerta de prueba no ha llegado a este dispositivo.',
+    testAwaited: 'Enviada. Aún no llega a este dispositivo.',
     otherDevices: 'Tus otros dispositivos',
     noOtherDevices:
       'Ninguno. Inicia sesión en otro dispositivo y sonarán los dos.',
@@ -95,18 +97,20 @@ export const alerts: typeof english = {
   },
   autoPause: {
     title: 'Pausa automática',
-    pause_when_unheard: 'Pausar si ningún dispositivo está atento',
-    pause_when_unheardHint:
-      'A los 5 minutos. La tienda reabre cuando vuelve un dispositivo.',
-    pause_after_timeouts: 'Pausar tras dos pedidos sin respuesta',
-    pause_after_timeoutsHint:
-      'Cuando vencen dos seguidos. Sigue en pausa hasta que reabras.',
+    pause_when_unheard: {
+      label: 'Pausar si ningún dispositivo está atento',
+      hint: 'A los 5 minutos. La tienda reabre cuando vuelve un dispositivo.',
+    },
+    pause_after_timeouts: {
+      label: 'Pausar tras dos pedidos sin respuesta',
+      hint: 'Cuando vencen dos seguidos. Sigue en pausa hasta que reabras.',
+    },
   },
   unheard: {
-    title: (count, more) =>
+    title: (count) =>
       count === 1
         ? '1 tienda abierta no tiene ningún dispositivo atento'
-        : `${count}${more ? '+' : ''} tiendas abiertas no tienen ningún dispositivo atento`,
+        : `${count} tiendas abiertas no tienen ningún dispositivo atento`,
     since: (when) => `desde: ${when}`,
     call: 'Llamar',
     callStore: (store) => `Llamar a ${store}`,

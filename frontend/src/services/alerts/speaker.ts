@@ -15,11 +15,11 @@ const BUZZ = [0, 600, 1400];
 
 /** Sound and vibration from the app itself, as opposed to a notification's. */
 export class Speaker {
+  /** Called again and again, but only while the ring is really playing. */
+  onRinging: () => void = () => undefined;
+
   private readonly players = new Map<SoundName, AudioPlayer>();
   private ringing = false;
-
-  /** `onRinging` is called again and again, but only while the ring is really playing. */
-  constructor(private readonly onRinging: () => void) {}
 
   /** Loads the sounds ahead of the first order, so that it does not wait on the network. */
   load(): void {

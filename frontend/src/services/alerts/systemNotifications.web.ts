@@ -24,8 +24,9 @@ async function shown(tag?: string): Promise<Notification[]> {
 
 export const systemNotifications: SystemNotifications = {
   async prepare() {
-    if (hasWorkers)
-      await navigator.serviceWorker.register('/service-worker.js');
+    if (!hasWorkers) return;
+    await navigator.serviceWorker.register('/service-worker.js');
+    (await navigator.serviceWorker.ready).active?.postMessage('save');
   },
 
   permission,

@@ -46,6 +46,8 @@ export interface OrderWindow {
 /** What a platform needs to know to stay reachable. */
 export interface Duty {
   appState: AppStateStatus;
+  /** How many orders wait for an answer. */
+  waiting: number;
   /** The vendor has an approved store with hours, or an order waiting. */
   expectsOrders: boolean;
   /** One of the stores is inside its hours, or an order waits. */

@@ -1,3 +1,69 @@
+import { Speaker } from '@/services/alerts/speaker';
+import { SILENCE_MS } from '../alerts/actions';
+import {
+  changed,
+  listenForCrashReports,
+  listenForDuty,
+  listenToDevice,
+  serverHeard,
+} from '../alerts/deviceListeners';
+import { listenForNotices } from '../alerts/noticeListeners';
+import { OrderAlarm } from '../alerts/orderAlarm';
+import { selectIsVendor } from '../alerts/selectors';
+import { silenceChanged, soundUnlocked } from '../alertsSlice';
+import { ordersLoaded } from '../ordersSlice';
 import type { Listen } from '../types';
 
-export function listenForAlerts(_listen: Listen): void {}
+function listenForOrders(listen: Listen, speaker: Speaker): void {
+  const alarm = new OrderAlarm(speaker);
+
+  listen({ actionCreator: soundUnlocked, effect: () => speaker.unlock() });
+  listen({
+    predicate: changed(selectIsVendor),
+    effect(_, { getState }) {
+      if (selectIsVendor(getState())) speaker.load();
+    },
+  });
+
+  listen({
+    predicate: (_, state) => state.alerts.appState !== null,
+    effect(action, { getState }) {
+      if (serverHeard(action)) alarm.retry();
+      alarm.follow(getState());
+    },
+  });
+
+  listen({
+    actionCreator: ordersLoaded,
+    effect: () => alarm.withdrawLeftovers(),
+  });
+}
+
+function listenForSilence(listen: Listen): void {
+  listen({
+    actionCreator: silenceChanged,
+    async effect({ payload }, { cancelActiveListeners, delay, dispatch }) {
+      cancelActiveListeners();
+      if (!payload) return;
+      await delay(SILENCE_MS);
+      dispatch(silenceChanged(null));
+    },
+  });
+
+  // In the background the timer above may never fire, but heartbeats still arrive.
+  listen({
+    predicate: (action, { alerts }) =>
+      serverHeard(action) && Date.now() >= (alerts.silence?.until ?? Infinity),
+    effect: (_, { dispatch }) => void dispatch(silenceChanged(null)),
+  });
+}
+
+export function listenForAlerts(listen: Listen): void {
+  const speaker = new Speaker();
+  listenForCrashReports(listen);
+  listenToDevice(listen);
+  listenForOrders(listen, speaker);
+  listenForSilence(listen);
+  listenForNotices(listen, speaker);
+  listenForDuty(listen);
+}
