@@ -55,6 +55,7 @@ function formatsFor(language: Language) {
     date: (when: When): string => format(when, patterns.date),
     shortDate: (when: When): string => format(when, patterns.shortDate),
     month: (when: When): string => format(when, patterns.month),
+    shortMonth: (when: When): string => format(when, 'MMM YYYY'),
     dateTime: (when: When): string => format(when, `${patterns.date}, ${TIME}`),
     /** 0 is Sunday. */
     weekday: (day: number): string =>
