@@ -2,9 +2,10 @@ import type {
   SpecialHours,
   Store,
   StoreCalendar,
+  Uuid,
   WeeklyHours,
 } from '@food-delivery/domain';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { addDays } from '@/locales/islandTime';
 import {
   removeSpecialHours,
@@ -13,6 +14,7 @@ import {
   type DateRun,
 } from '@/services/hoursService';
 import { hoursApi } from '@/store/queries/hours';
+import type { AppThunk } from '@/store/types';
 import { useAppDispatch } from './useAppState';
 import { useIslandToday } from './useIslandTime';
 
@@ -22,20 +24,32 @@ export type Loading<Data> = {
   retry: () => unknown;
 };
 
-type Query<Data> = {
-  currentData?: Data;
-  error?: unknown;
-  refetch: () => unknown;
-};
+function reread(
+  endpoint: 'week' | 'calendar',
+  id: Uuid,
+): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    // A read under way may be older than the change, and would be reused.
+    await dispatch(hoursApi.util.getRunningQueryThunk(endpoint, id));
+    const options = { forceRefetch: true, subscribe: false };
+    await (endpoint === 'week'
+      ? dispatch(hoursApi.endpoints.week.initiate(id, options))
+      : dispatch(hoursApi.endpoints.calendar.initiate(id, options)));
+  };
+}
 
 /** A change of hours raises the store's version, on whichever device it was made. */
-function useFollowing<Data>(
-  store: Store,
-  { currentData, error, refetch }: Query<Data>,
-): Loading<Data> {
-  const today = useIslandToday();
-  useEffect(() => void refetch(), [refetch, store.version, today]);
-  return { data: currentData, error, retry: refetch };
+function useFollowing(
+  endpoint: 'week' | 'calendar',
+  { id, version }: Store,
+): void {
+  const dispatch = useAppDispatch();
+  const edition = `${version} ${useIslandToday()}`;
+  const read = useRef(edition);
+  useEffect(() => {
+    if (read.current !== edition) void dispatch(reread(endpoint, id));
+    read.current = edition;
+  }, [dispatch, edition, endpoint, id]);
 }
 
 export type Week = Loading<WeeklyHours> & {
@@ -44,8 +58,12 @@ export type Week = Loading<WeeklyHours> & {
 
 export function useWeek(store: Store): Week {
   const dispatch = useAppDispatch();
+  const { currentData, error, refetch } = hoursApi.useWeekQuery(store.id);
+  useFollowing('week', store);
   return {
-    ...useFollowing(store, hoursApi.useWeekQuery(store.id)),
+    data: currentData,
+    error,
+    retry: refetch,
     async save(week) {
       const value = await replaceWeek(store.id, week);
       dispatch(
@@ -73,23 +91,21 @@ function datesLeftOver(was: DateRun, now: DateRun): DateRun[] {
 
 export function useCalendar(store: Store): Calendar {
   const dispatch = useAppDispatch();
-  const calendar = useFollowing(store, hoursApi.useCalendarQuery(store.id));
-  const reload = async (): Promise<void> => {
-    // A read that is under way may have started before the write, and would be reused.
-    await dispatch(hoursApi.util.getRunningQueryThunk('calendar', store.id));
-    await calendar.retry();
-  };
+  const { currentData, error, refetch } = hoursApi.useCalendarQuery(store.id);
+  useFollowing('calendar', store);
   return {
-    ...calendar,
+    data: currentData,
+    error,
+    retry: refetch,
     async save(hours, was) {
       await setSpecialHours(store.id, hours);
       for (const run of was ? datesLeftOver(was, hours) : [])
         await removeSpecialHours(store.id, run);
-      await reload();
+      await dispatch(reread('calendar', store.id));
     },
     async remove(run) {
       await removeSpecialHours(store.id, run);
-      await reload();
+      await dispatch(reread('calendar', store.id));
     },
   };
 }

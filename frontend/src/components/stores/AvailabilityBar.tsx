@@ -6,13 +6,12 @@ import { Button } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/InlineError';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useOwnStores } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
-import { useAppSelector } from '@/hooks/useAppState';
 import { useAvailabilityControls } from '@/hooks/useAvailability';
 import { useOffline } from '@/hooks/useOffline';
 import { useStoreSentence, useStoreState } from '@/hooks/useStoreSentence';
 import { useText } from '@/hooks/useText';
-import { selectStores } from '@/store/storesSlice';
 import { radius, space, tones } from '@/styles/tokens';
 import { BusySheet } from './BusySheet';
 import { PauseSheet } from './PauseSheet';
@@ -33,7 +32,7 @@ export function AvailabilityBar({ store, besideHours }: AvailabilityBarProps) {
   const { bar } = useText().hours;
   const state = useStoreState(store);
   const controls = useAvailabilityControls(store);
-  const stores = useAppSelector(selectStores);
+  const stores = useOwnStores();
   const [sheet, setSheet] = useState<'pause' | 'busy' | null>(null);
   const reopen = useAction((all: boolean) =>
     all ? controls.reopenAll() : controls.reopen(),

@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useCurrentStore } from '@/hooks/useAccount';
-import { useAppDispatch, useAppSelector } from '@/hooks/useAppState';
+import { useCurrentStore, useOwnStores } from '@/hooks/useAccount';
+import { useAppDispatch } from '@/hooks/useAppState';
 import { useStoreSentence } from '@/hooks/useStoreSentence';
 import { useText } from '@/hooks/useText';
 import { storeChosen } from '@/store/preferencesSlice';
-import { selectStores } from '@/store/storesSlice';
 import { colors, layout, radius, space } from '@/styles/tokens';
 
 type StoreSwitcherProps = { onDone: () => void };
@@ -18,7 +17,7 @@ type StoreSwitcherProps = { onDone: () => void };
 export function StoreSwitcher({ onDone }: StoreSwitcherProps) {
   const words = useText().hours.switcher;
   const dispatch = useAppDispatch();
-  const stores = useAppSelector(selectStores);
+  const stores = useOwnStores();
   const current = useCurrentStore();
   const [open, setOpen] = useState(false);
   if (!current) return null;

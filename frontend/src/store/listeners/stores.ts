@@ -1,3 +1,25 @@
+import { frame } from '../frames';
+import { hoursApi } from '../queries/hours';
 import type { Listen } from '../types';
 
-export function listenForStores(_listen: Listen): void {}
+/** Another admin's island pause reaches this device as the changes to that island's stores. */
+export function listenForStores(listen: Listen): void {
+  const { islandPauses } = hoursApi.endpoints;
+  listen({
+    actionCreator: frame('store.status'),
+    effect: ({ payload: store }, { dispatch, getState }) => {
+      const known = islandPauses.select()(getState()).data;
+      if (!known || store.admin_pause_scope === 'store') return;
+      const reason =
+        known.find(({ island }) => island === store.island)?.reason ?? null;
+      if (reason !== store.admin_pause_reason) {
+        void dispatch(
+          islandPauses.initiate(undefined, {
+            forceRefetch: true,
+            subscribe: false,
+          }),
+        );
+      }
+    },
+  });
+}
