@@ -47,13 +47,12 @@ export type IslandPauses = Loading<IslandPause[]> & {
 
 export function useIslandPauses(): IslandPauses {
   const { data, error, refetch } = hoursApi.useIslandPausesQuery();
-  const [pause] = hoursApi.usePauseIslandMutation();
-  const [resume] = hoursApi.useResumeIslandMutation();
   return {
     data,
     error,
     retry: refetch,
-    pause: (island, reason) => pause({ island, reason }).unwrap(),
-    resume: (island) => resume(island).unwrap(),
+    pause: (island, reason) =>
+      service.pauseIsland(island, reason).then(refetch),
+    resume: (island) => service.resumeIsland(island).then(refetch),
   };
 }

@@ -54,12 +54,10 @@ export async function fetchIslandPauses(): Promise<IslandPause[]> {
 export async function pauseIsland(
   island: Island,
   reason: string,
-): Promise<null> {
+): Promise<void> {
   await http.put(`/island-pauses/${island}`, { reason });
-  return null;
 }
 
-export async function resumeIsland(island: Island): Promise<null> {
+export async function resumeIsland(island: Island): Promise<void> {
   await http.delete(`/island-pauses/${island}`);
-  return null;
 }
