@@ -6,8 +6,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useAppState';
 import { useOffline } from '@/hooks/useOffline';
 import { useText } from '@/hooks/useText';
-import { updateStore } from '@/services/storesService';
-import { storeReceived } from '@/store/storesSlice';
+import { changeStore } from '@/store/accountActions';
 
 const SWITCHES = ['pause_when_unheard', 'pause_after_timeouts'] as const;
 
@@ -17,8 +16,8 @@ export function AutoPause({ store }: AutoPauseProps) {
   const { autoPause } = useText().alerts;
   const dispatch = useAppDispatch();
   const offline = useOffline();
-  const save = useAction(async (changes: StoreChanges) =>
-    dispatch(storeReceived(await updateStore(store.id, changes))),
+  const save = useAction((changes: StoreChanges) =>
+    dispatch(changeStore(store.id, changes)),
   );
 
   return (

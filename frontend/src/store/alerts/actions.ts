@@ -1,9 +1,9 @@
-import { updateProfile } from '@/services/accountService';
 import { standby } from '@/services/alerts/standby';
 import { systemNotifications } from '@/services/alerts/systemNotifications';
 import { pushGateway } from '@/services/pushGateway';
+import { saveProfile } from '../accountActions';
 import { deviceChecked, silenceChanged, soundUnlocked } from '../alertsSlice';
-import { profileReceived, selectProfile } from '../sessionSlice';
+import { selectProfile } from '../sessionSlice';
 import type { AppThunk } from '../types';
 import { callOf, selectOrdersToAnswer } from './selectors';
 
@@ -28,8 +28,7 @@ export function registerDevice(): AppThunk<Promise<void>> {
     const profile = selectProfile(getState());
     if (!token || !profile || profile.push_token === token) return;
     // Orders come over the socket and do not need the token, so a failure waits for the next launch.
-    const saved = await updateProfile({ push_token: token }).catch(() => null);
-    if (saved) dispatch(profileReceived(saved));
+    await dispatch(saveProfile({ push_token: token })).catch(() => undefined);
   };
 }
 

@@ -25,6 +25,8 @@ import {
   selectOnScreen,
 } from './selectors';
 
+const storeReminded = frame('store.reminder');
+
 /** What the cache held at launch is not news. */
 const isFollowing = (state: RootState): boolean =>
   state.alerts.appState !== null && selectIsVendor(state);
@@ -85,7 +87,7 @@ export function listenForNotices(listen: Listen, speaker: Speaker): void {
   });
 
   listen({
-    actionCreator: frame('store.reminder'),
+    actionCreator: storeReminded,
     effect({ payload }, { getState }) {
       const state = getState();
       const store = selectStore(state, payload.store_id);
