@@ -1,6 +1,52 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { Screen } from '@/components/ui/Screen';
+import { EmptyState, LoadState } from '@/components/ui/States';
+import { useAppSelector } from '@/hooks/useAppState';
 import { useText } from '@/hooks/useText';
+import { useMenuQuery } from '@/store/queries/menu';
+import { selectCurrentStore } from '@/store/storesSlice';
+import { ItemForm } from './ItemForm';
 
 export function ItemEditorScreen() {
-  return <Screen title={useText().common.navigation.menu} />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const text = useText().menu.editor;
+  const store = useAppSelector(selectCurrentStore);
+  const {
+    currentData: menu,
+    error,
+    isFetching,
+    refetch,
+  } = useMenuQuery(store?.id ?? skipToken);
+  const item = menu?.items.find((candidate) => candidate.id === id);
+
+  if (store && menu && (item || id === 'new')) {
+    return (
+      <ItemForm
+        key={`${store.id}/${id}`}
+        store={store}
+        categories={menu.categories}
+        item={item}
+      />
+    );
+  }
+  return (
+    <Screen
+      title={id === 'new' ? text.newTitle : text.editTitle}
+      back="/vendor/menu"
+    >
+      {menu && !isFetching && !error ? (
+        <EmptyState
+          icon="utensils"
+          title={text.goneTitle}
+          action={{
+            label: text.backToMenu,
+            onPress: () => router.dismissTo('/vendor/menu'),
+          }}
+        />
+      ) : (
+        <LoadState error={error} onRetry={refetch} />
+      )}
+    </Screen>
+  );
 }
