@@ -11,6 +11,7 @@ import { DatabaseModule } from './database/database.module';
 import { DisputesModule } from './disputes/disputes.module';
 import { HealthModule } from './health/health.module';
 import { MenuModule } from './menu/menu.module';
+import { OperatorModule } from './operator/operator.module';
 import { OrdersModule } from './orders/orders.module';
 import { ProfilesModule } from './profiles/profiles.module';
 import { RealtimeModule } from './realtime/realtime.module';
@@ -38,6 +39,7 @@ import { UploadsModule } from './uploads/uploads.module';
     AuditModule,
     UploadsModule,
     HealthModule,
+    OperatorModule,
   ],
 })
 export class AppModule {

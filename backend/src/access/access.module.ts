@@ -1,7 +1,5 @@
 import { Global, Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
-import { SqlPool } from '../database/sql-pool';
-import { Settings } from '../settings/settings';
 import { AccessGuard } from './access.guard';
 import { Secrets } from './secrets';
 import { TokenService } from './token.service';
@@ -9,7 +7,7 @@ import { TokenService } from './token.service';
 @Global()
 @Module({
   providers: [
-    { provide: Secrets, inject: [Settings, SqlPool], useFactory: Secrets.load },
+    Secrets,
     { provide: APP_GUARD, useClass: AccessGuard },
     TokenService,
   ],

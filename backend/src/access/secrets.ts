@@ -1,12 +1,13 @@
-import { Logger } from '@nestjs/common';
+import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import {
   createSecretKey,
   randomBytes,
   timingSafeEqual,
   type KeyObject,
 } from 'node:crypto';
-import type { SqlPool } from '../database/sql-pool';
-import type { Settings } from '../settings/settings';
+import { ChangeFeed } from '../database/change-feed';
+import { SqlPool } from '../database/sql-pool';
+import { Settings } from '../settings/settings';
 
 const SAFE_LENGTH = 24;
 
@@ -36,36 +37,39 @@ async function secret(
   return rows[0]!.value;
 }
 
-export class Secrets {
-  private readonly partnerKeyBytes: Buffer;
+export function loadPartnerKey(
+  sql: SqlPool,
+  settings: Settings,
+): Promise<string> {
+  return secret(sql, 'PARTNER_API_KEY', settings.partnerApiKey);
+}
+
+@Injectable()
+export class Secrets implements OnModuleInit {
+  /** Given a string, jsonwebtoken would parse it again for every token. */
+  tokenKey!: KeyObject;
+  partnerKey!: string;
 
   constructor(
-    /** Given a string, jsonwebtoken would parse it again for every token. */
-    readonly tokenKey: KeyObject,
-    readonly partnerKey: string,
+    private readonly settings: Settings,
+    private readonly sql: SqlPool,
+    feed: ChangeFeed,
   ) {
-    this.partnerKeyBytes = Buffer.from(partnerKey);
+    // A restored backup brings its own secrets.
+    feed.onResync(() => this.onModuleInit());
   }
 
-  static async load(
-    this: void,
-    settings: Settings,
-    sql: SqlPool,
-  ): Promise<Secrets> {
-    return new Secrets(
-      createSecretKey(
-        await secret(sql, 'JWT_SECRET', settings.jwtSecret),
-        'utf8',
-      ),
-      await secret(sql, 'PARTNER_API_KEY', settings.partnerApiKey),
+  async onModuleInit(): Promise<void> {
+    this.tokenKey = createSecretKey(
+      await secret(this.sql, 'JWT_SECRET', this.settings.jwtSecret),
+      'utf8',
     );
+    this.partnerKey = await loadPartnerKey(this.sql, this.settings);
   }
 
   isPartnerKey(offered = ''): boolean {
-    const bytes = Buffer.from(offered);
-    return (
-      bytes.length === this.partnerKeyBytes.length &&
-      timingSafeEqual(bytes, this.partnerKeyBytes)
-    );
+    const given = Buffer.from(offered);
+    const expected = Buffer.from(this.partnerKey);
+    return given.length === expected.length && timingSafeEqual(given, expected);
   }
 }

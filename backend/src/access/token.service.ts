@@ -35,7 +35,7 @@ export class TokenService {
     private readonly feed: ChangeFeed,
   ) {
     this.jwt = new JwtService({
-      secret: secrets.tokenKey,
+      secretOrKeyProvider: () => secrets.tokenKey,
       signOptions: { algorithm: 'HS256', expiresIn: TOKEN_SECONDS },
       verifyOptions: { algorithms: ['HS256'] },
     });

@@ -1,4 +1,20 @@
 import type { Command } from './command';
+import {
+  addDirectWriterCommand,
+  backupCommand,
+  partnerKeyCommand,
+  resetAdminPasswordCommand,
+  restoreCommand,
+  restoreOverCommand,
+} from './operator.commands';
 import { serveCommand } from './serve.command';
 
-export const COMMANDS = new Map<string, Command>([['serve', serveCommand]]);
+export const COMMANDS = new Map<string, Command>([
+  ['serve', serveCommand],
+  ['partner-key', partnerKeyCommand],
+  ['reset-admin-password', resetAdminPasswordCommand],
+  ['add-direct-writer', addDirectWriterCommand],
+  ['backup', backupCommand],
+  ['restore', restoreCommand],
+  ['restore-over', restoreOverCommand],
+]);

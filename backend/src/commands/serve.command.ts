@@ -1,10 +1,15 @@
+import { startServer } from '../server';
 import type { Command } from './command';
 
+/** A database that has stopped answering must not keep the process from ending. */
+const STOP_LIMIT_MS = 15_000;
+
 /** Resolves at SIGTERM or Ctrl-C. Later signals are ignored, as npm passes each one on a second time. */
-export function stopSignal(): Promise<unknown> {
-  return new Promise((resolve) =>
+export async function stopSignal(): Promise<void> {
+  await new Promise((resolve) =>
     process.on('SIGTERM', resolve).on('SIGINT', resolve),
   );
+  setTimeout(() => process.exit(1), STOP_LIMIT_MS).unref();
 }
 
 export const serveCommand: Command = {
@@ -13,7 +18,6 @@ export const serveCommand: Command = {
     'Migrate, then serve the API, the socket and the web app (the default)',
   async run(_values, env) {
     const stopped = stopSignal();
-    const { startServer } = await import('../server.js');
     const server = await startServer(env);
     console.log(`Food Delivery Management is running at ${server.url}`);
     await stopped;

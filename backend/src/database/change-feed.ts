@@ -11,6 +11,9 @@ import { Database, type ListeningLink } from './database';
 const PING_MS = 1_000;
 const RECONNECT_MS = 250;
 
+/** The kind of change after which no process or device can trust what it holds. */
+export const EVERYTHING = 'everything';
+
 type ChangeHandler = (id: string) => unknown;
 
 /** Hears each `notify_change(kind, id)` that commits, whoever wrote it. */
@@ -23,7 +26,9 @@ export class ChangeFeed implements OnApplicationBootstrap, OnModuleDestroy {
   private timer?: NodeJS.Timeout;
   private stopped = false;
 
-  constructor(private readonly database: Database) {}
+  constructor(private readonly database: Database) {
+    this.on(EVERYTHING, () => this.resync());
+  }
 
   /** False while changes could be going unheard. */
   get listening(): boolean {
@@ -99,7 +104,7 @@ export class ChangeFeed implements OnApplicationBootstrap, OnModuleDestroy {
 
   private resync(): void {
     if (this.stopped) return;
-    this.logger.log('Hearing changes again');
+    this.logger.log('Changes may have been missed; resynchronising');
     for (const handler of this.resyncHandlers) void this.call(handler);
   }
 

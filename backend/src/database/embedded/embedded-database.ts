@@ -90,15 +90,10 @@ export class EmbeddedDatabase extends Database {
     };
   }
 
-  async withConnection<Result>(
+  withConnection<Result>(
     work: (client: ClientBase) => Promise<Result>,
   ): Promise<Result> {
-    const client = await this.pool.connect();
-    try {
-      return await work(client);
-    } finally {
-      client.release();
-    }
+    return this.pool.borrow(work);
   }
 
   async close(): Promise<void> {
