@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { LIMITS } from '@food-delivery/domain';
+import { WebSocket } from 'ws';
 import { TokenService } from '../../src/access/token.service';
 import { SocketGateway } from '../../src/realtime/socket-gateway';
 import { SocketHub } from '../../src/realtime/socket-hub';
@@ -114,9 +116,12 @@ test('features hear of a socket’s opening, frames and closing in turn, even if
 });
 
 test('stopping the server closes its sockets', async () => {
-  const socket = await api.socket(await api.vendor());
-  await api.restart();
-  expect(await socket.closed).toBe(1001);
+  const socket = new WebSocket(
+    `${api.url}/ws?token=${(await api.vendor()).token}`,
+  );
+  await once(socket, 'message');
+  const [[code]] = await Promise.all([once(socket, 'close'), api.restart()]);
+  expect(code).toBe(1001);
 });
 
 // The embedded database listens through the server's only connection, which nothing can cut.
