@@ -2,16 +2,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState, LoadState } from '@/components/ui/States';
-import { useAppSelector } from '@/hooks/useAppState';
+import { useCurrentStore } from '@/hooks/useAccount';
 import { useText } from '@/hooks/useText';
 import { useMenuQuery } from '@/store/queries/menu';
-import { selectCurrentStore } from '@/store/storesSlice';
 import { ItemForm } from './ItemForm';
 
 export function ItemEditorScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const text = useText().menu.editor;
-  const store = useAppSelector(selectCurrentStore);
+  const store = useCurrentStore();
   const {
     currentData: menu,
     error,

@@ -19,7 +19,7 @@ export function ItemSummary({ item }: ItemSummaryProps) {
   return (
     <Row grow gap="md">
       {item.photo_url && (
-        <Photo url={item.photo_url} label="" size={THUMBNAIL} />
+        <Photo url={item.photo_url} label="" isPublic size={THUMBNAIL} />
       )}
       <Column grow gap="xs">
         <Text variant="strong">{item.name}</Text>

@@ -6,16 +6,15 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { EmptyState, LoadState } from '@/components/ui/States';
-import { useAppSelector } from '@/hooks/useAppState';
+import { useCurrentStore } from '@/hooks/useAccount';
 import { useMenuLocked } from '@/hooks/useMenuLocked';
 import { useText } from '@/hooks/useText';
 import { useMenuQuery } from '@/store/queries/menu';
-import { selectCurrentStore } from '@/store/storesSlice';
 import { CategoriesSheet } from './CategoriesSheet';
 import { MenuList } from './MenuList';
 
 export function MenuScreen() {
-  const store = useAppSelector(selectCurrentStore);
+  const store = useCurrentStore();
   return store ? <StoreMenu key={store.id} store={store} /> : null;
 }
 

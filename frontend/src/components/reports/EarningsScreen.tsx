@@ -8,11 +8,10 @@ import { Fact } from '@/components/ui/Fact';
 import { Screen } from '@/components/ui/Screen';
 import { StatGrid, StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
-import { useAppSelector } from '@/hooks/useAppState';
+import { useCurrentStore } from '@/hooks/useAccount';
 import { useDateRange } from '@/hooks/useDateRange';
 import { useText } from '@/hooks/useText';
 import { useEarningsQuery } from '@/store/queries/reports';
-import { selectCurrentStore } from '@/store/storesSlice';
 import { formatCount, NO_FIGURE } from './figures';
 import { Headline } from './Headline';
 import { RankedRow } from './RankedRow';
@@ -21,7 +20,7 @@ import { SalesCard } from './SalesCard';
 
 export function EarningsScreen() {
   const text = useText().reports;
-  const store = useAppSelector(selectCurrentStore);
+  const store = useCurrentStore();
   const [choice, setChoice, range] = useDateRange('today');
   const query = useEarningsQuery(
     store ? { store_id: store.id, ...range } : skipToken,

@@ -1,3 +1,19 @@
+import { frame } from '../frames';
+import { menuApi } from '../queries/menu';
 import type { Listen } from '../types';
 
-export function listenForMenu(_listen: Listen): void {}
+/** A menu that this device holds follows every change, on screen or not, so that its offline copy is the last true one. */
+export function listenForMenu(listen: Listen): void {
+  const { menu } = menuApi.endpoints;
+  listen({
+    actionCreator: frame('menu.updated'),
+    effect: async ({ payload: { store_id } }, { dispatch, getState }) => {
+      // A call already under way may have been answered before this change.
+      await dispatch(menuApi.util.getRunningQueryThunk('menu', store_id));
+      if (menu.select(store_id)(getState()).isUninitialized) return;
+      await dispatch(
+        menu.initiate(store_id, { forceRefetch: true, subscribe: false }),
+      );
+    },
+  });
+}

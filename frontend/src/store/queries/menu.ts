@@ -83,7 +83,7 @@ function showReply<Entry extends { store_id: Uuid }>(
   };
 }
 
-const menuApi = menuReads.injectEndpoints({
+export const menuApi = menuReads.injectEndpoints({
   endpoints: (build) => ({
     addCategory: build.mutation<MenuCategory, NewMenuCategory>({
       queryFn: (category) => answer(service.addCategory(category)),
