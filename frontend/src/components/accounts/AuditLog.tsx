@@ -14,6 +14,7 @@ type AuditLogProps = { above: ReactNode };
 
 export function AuditLog({ above }: AuditLogProps) {
   const words = useText().accounts.audit;
+  const actions: Partial<Record<string, string>> = words.actions;
   const time = useIslandTime();
   const log = useAuditLogInfiniteQuery();
 
@@ -41,9 +42,7 @@ export function AuditLog({ above }: AuditLogProps) {
       }}
       renderItem={(entry) => (
         <Block>
-          <Text variant="strong">
-            {words.actions[entry.action] ?? entry.action}
-          </Text>
+          <Text variant="strong">{actions[entry.action] ?? entry.action}</Text>
           {entry.detail ? <Text>{entry.detail}</Text> : null}
           <Text variant="small">
             {entry.admin_name} · {time.dateTime(entry.created_at)}

@@ -1,4 +1,5 @@
 import type { Profile, ProfileChanges } from '@food-delivery/domain';
+import { PermissionBanner } from '@/components/alerts/PermissionBanner';
 import { Card } from '@/components/ui/Card';
 import { InlineError } from '@/components/ui/InlineError';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -20,6 +21,7 @@ export function NotificationsCard({ profile }: NotificationsCardProps) {
 
   return (
     <Card title={words.notifications}>
+      <PermissionBanner />
       <SwitchRow
         label={words.orders}
         hint={vendor ? words.ordersHint : words.ordersAdminHint}

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useText } from '@/hooks/useText';
+
 import { CrashBoundary } from './CrashBoundary';
 
 type ScreenStackProps = {
@@ -9,10 +9,9 @@ type ScreenStackProps = {
 };
 
 export function ScreenStack({ guard }: ScreenStackProps) {
-  const { common } = useText();
   return (
     <Stack
-      screenOptions={{ headerShown: false, title: common.appName }}
+      screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => (
         <CrashBoundary>{guard(children, route.name)}</CrashBoundary>
       )}
