@@ -26,20 +26,27 @@ export function usePhotoUpload(
   purpose: UploadPurpose,
   onUploaded: (url: string) => void,
 ): PhotoUpload {
-  const { common } = useText();
-  const [choosing, setChoosing] = useState(false);
-  const [cameraRefused, setCameraRefused] = useState(false);
-  const [problem, setProblem] = useState<string | null>(null);
   // The form may change while the photo is on its way.
   const deliver = useRef(onUploaded);
   useEffect(() => {
     deliver.current = onUploaded;
   });
 
-  const upload = useAction(async (photo: PickedPhoto) => {
+  return usePhotoChoice(async (photo: PickedPhoto) => {
     const { url } = await uploadPhoto(photo, purpose);
     deliver.current(url);
   });
+}
+
+/** Picking alone, for a photo that is uploaded later. */
+export function usePhotoChoice(
+  onPicked: (photo: PickedPhoto) => unknown,
+): PhotoUpload {
+  const { common } = useText();
+  const [choosing, setChoosing] = useState(false);
+  const [cameraRefused, setCameraRefused] = useState(false);
+  const [problem, setProblem] = useState<string | null>(null);
+  const upload = useAction(onPicked);
 
   const pick = async (origin: PhotoOrigin): Promise<void> => {
     const picked = await pickPhoto(origin);

@@ -1,3 +1,5 @@
+import { useUnreadTotalQuery } from '@/store/queries/chat';
+
 export function useUnreadTotal(): number {
-  return 0;
+  return useUnreadTotalQuery().data?.unread ?? 0;
 }

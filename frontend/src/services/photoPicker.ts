@@ -1,7 +1,10 @@
 import * as ImagePicker from 'expo-image-picker';
 
 export type PhotoOrigin = 'camera' | 'library';
-export type PickedPhoto = ImagePicker.ImagePickerAsset;
+export type PickedPhoto = Pick<
+  ImagePicker.ImagePickerAsset,
+  'uri' | 'file' | 'fileName' | 'fileSize' | 'mimeType'
+>;
 type PickOutcome = PickedPhoto | 'cancelled' | 'camera_refused' | 'unreadable';
 
 const OPTIONS: ImagePicker.ImagePickerOptions = {

@@ -1,6 +1,40 @@
+import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { pagesOf } from '@/hooks/pagesOf';
 import { useText } from '@/hooks/useText';
+import { useAnnouncementsInfiniteQuery } from '@/store/queries/announcements';
+import { AnnouncementCard } from './AnnouncementCard';
+import { AnnouncementForm } from './AnnouncementForm';
+import { AnnouncementStanding } from './AnnouncementStanding';
 
 export function AnnouncementComposerScreen() {
-  return <Screen title={useText().common.navigation.announcements} />;
+  const { announcements, common } = useText();
+  const query = useAnnouncementsInfiniteQuery();
+  return (
+    <Screen title={common.navigation.announcements} scroll={false} width="form">
+      <PagedList
+        {...pagesOf(query)}
+        header={
+          <>
+            <AnnouncementForm />
+            <Text variant="label" role="heading" aria-level={2}>
+              {announcements.history}
+            </Text>
+          </>
+        }
+        keyOf={({ id }) => id}
+        renderItem={(announcement) => (
+          <AnnouncementCard announcement={announcement}>
+            <AnnouncementStanding announcement={announcement} />
+          </AnnouncementCard>
+        )}
+        empty={{
+          icon: 'megaphone',
+          title: announcements.empty,
+          message: announcements.adminEmptyHint,
+        }}
+      />
+    </Screen>
+  );
 }

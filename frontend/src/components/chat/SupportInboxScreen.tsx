@@ -1,6 +1,19 @@
 import { Screen } from '@/components/ui/Screen';
 import { useText } from '@/hooks/useText';
+import { ThreadList } from './ThreadList';
 
 export function SupportInboxScreen() {
-  return <Screen title={useText().common.navigation.support} />;
+  const { chat, common } = useText();
+  return (
+    <Screen title={common.navigation.support} scroll={false} width="form">
+      <ThreadList
+        kind="support"
+        empty={{
+          icon: 'life-buoy',
+          title: chat.noTickets,
+          message: chat.noTicketsHint,
+        }}
+      />
+    </Screen>
+  );
 }

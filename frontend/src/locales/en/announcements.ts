@@ -1,12 +1,10 @@
 export const announcements = {
-  title: 'Announcements',
   empty: 'No announcements yet',
   vendorEmptyHint: 'News from the platform appears here.',
   adminEmptyHint: 'Those you send or schedule are listed here.',
   compose: 'New announcement',
   titleField: 'Title',
   bodyField: 'Message',
-  used: (count: number, most: number) => `${count} of ${most} characters`,
   audience: 'Audience',
   audiences: {
     vendors: 'All vendors',
@@ -28,4 +26,6 @@ export const announcements = {
   withdraw: 'Withdraw',
   withdrawQuestion: 'Withdraw this announcement?',
   withdrawWarning: (title: string) => `“${title}” will not be sent.`,
+  goingOut: 'The announcement is going out.',
+  scheduledFor: (when: string) => `Scheduled for ${when}.`,
 };

@@ -1,5 +1,4 @@
 export const disputes = {
-  title: 'Disputes',
   detailTitle: 'Dispute',
   filter: 'Status',
   statuses: {
@@ -28,7 +27,6 @@ export const disputes = {
   report: 'Report problem',
   problems: 'Reported problems',
   whatHappened: 'What went wrong?',
-  photos: 'Photos (optional)',
   sendReport: 'Send report',
   underReview: 'Support is reviewing this. The outcome will appear here.',
   messages: 'Messages',
@@ -51,6 +49,10 @@ export const disputes = {
   resolveHint:
     'An outcome is final. Refunds are recorded here and paid separately.',
   resolve: 'Resolve',
-  resolvedOn: (when: string) => `Resolved ${when}`,
+  resolvedOn: 'Resolved on',
+  problem: 'Problem',
+  review: 'Review',
+  alreadyResolved: 'This dispute had already been resolved.',
   close: 'Close dispute',
+  photos: 'Photos',
 };

@@ -1,14 +1,12 @@
 import type { announcements as english } from '../en/announcements';
 
 export const announcements: typeof english = {
-  title: 'Anuncios',
   empty: 'Aún no hay anuncios',
   vendorEmptyHint: 'Aquí aparecen las novedades de la plataforma.',
   adminEmptyHint: 'Aquí verás los que envíes o programes.',
   compose: 'Nuevo anuncio',
   titleField: 'Título',
   bodyField: 'Mensaje',
-  used: (count, most) => `${count} de ${most} caracteres`,
   audience: 'Destinatarios',
   audiences: {
     vendors: 'Todos los comercios',
@@ -30,4 +28,6 @@ export const announcements: typeof english = {
   withdraw: 'Retirar',
   withdrawQuestion: '¿Retirar este anuncio?',
   withdrawWarning: (title) => `No se enviará “${title}”.`,
+  goingOut: 'El anuncio se está enviando.',
+  scheduledFor: (when) => `Programado para el ${when}.`,
 };

@@ -1,11 +1,8 @@
 import type { chat as english } from '../en/chat';
 
 export const chat: typeof english = {
-  chatsTitle: 'Chats',
-  supportTitle: 'Bandeja de soporte',
   support: 'Soporte',
   contactSupport: 'Contactar a soporte',
-  whichStore: '¿Sobre qué tienda es?',
   chatWithCustomer: 'Chatear con el cliente',
   customer: 'Cliente',
   vendor: 'Comercio',
@@ -26,15 +23,13 @@ export const chat: typeof english = {
   earlier: 'Ver mensajes anteriores',
   message: 'Mensaje',
   send: 'Enviar',
-  addPhoto: 'Agregar una foto',
-  removePhoto: 'Quitar la foto',
   sending: 'Enviando',
   sent: 'Enviado',
   notSent: (reason) => `No se envió. ${reason}`,
   waiting: (count) => `${count} por enviar`,
   someNotSent: 'Un mensaje no se envió',
-  retry: 'Reintentar',
-  discard: 'Eliminar',
   photoLost: 'La foto ya no está en este dispositivo.',
   offlineHint: 'Los mensajes se enviarán cuando vuelva la conexión.',
+  threadTitle: 'Chat',
+  fresh: (count) => `${count} sin leer`,
 };

@@ -1,7 +1,6 @@
 import type { disputes as english } from '../en/disputes';
 
 export const disputes: typeof english = {
-  title: 'Disputas',
   detailTitle: 'Disputa',
   filter: 'Estado',
   statuses: {
@@ -31,7 +30,6 @@ export const disputes: typeof english = {
   report: 'Reportar un problema',
   problems: 'Problemas reportados',
   whatHappened: '¿Qué salió mal?',
-  photos: 'Fotos (opcional)',
   sendReport: 'Enviar reporte',
   underReview: 'Soporte lo está revisando. El resultado aparecerá aquí.',
   messages: 'Mensajes',
@@ -54,6 +52,10 @@ export const disputes: typeof english = {
   resolveHint:
     'El resultado es definitivo. Los reembolsos se registran aquí y se pagan por separado.',
   resolve: 'Resolver',
-  resolvedOn: (when) => `Resuelta: ${when}`,
+  resolvedOn: 'Resuelta el',
+  problem: 'Problema',
+  review: 'Revisar',
+  alreadyResolved: 'Esta disputa ya estaba resuelta.',
   close: 'Cerrar disputa',
+  photos: 'Fotos',
 };

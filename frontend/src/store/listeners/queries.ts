@@ -19,7 +19,9 @@ interface Endpoint {
 }
 
 /** RTK Query's own refetch on reconnect also discards the lists that are not on screen, which are the offline cache. */
-function refetchOpenQueries(): AppThunk {
+export function refetchOpenQueries(
+  which: (endpointName: string, args: unknown) => boolean = () => true,
+): AppThunk {
   return (dispatch, getState) => {
     const subscriptions = dispatch(
       api.internalActions.internal_getRTKQSubscriptions(),
@@ -28,7 +30,9 @@ function refetchOpenQueries(): AppThunk {
     const running = dispatch(api.util.getRunningQueriesThunk());
 
     for (const [key, entry] of Object.entries(getState().api.queries)) {
-      const endpoint = endpoints[entry?.endpointName ?? ''];
+      const name = entry?.endpointName ?? '';
+      if (!which(name, entry?.originalArgs)) continue;
+      const endpoint = endpoints[name];
       // A call already under way may have been answered before the change that was missed.
       const earlier = running.find((call) => call.queryCacheKey === key);
       void Promise.resolve(earlier).then(() => {

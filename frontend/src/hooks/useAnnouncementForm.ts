@@ -1,0 +1,95 @@
+import {
+  LIMITS,
+  parseAnnouncementBody,
+  parseAnnouncementTitle,
+  parseClockTime,
+  type Audience,
+  type IslandDate,
+  type NewAnnouncement,
+} from '@food-delivery/domain';
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { islandDateOf, islandInstant } from '@/locales/islandTime';
+import { createAnnouncement } from '@/services/announcementService';
+import { toFailure } from '@/services/failure';
+import { refetchAnnouncements } from '@/store/queries/announcements';
+import { useAppDispatch } from './useAppState';
+import { useIslandTime } from './useIslandTime';
+import { useFromServerNow } from './useServerNow';
+import { clean, useSubmit } from './useSubmit';
+import { useText } from './useText';
+
+type Values = {
+  title: string;
+  body: string;
+  audience: Audience;
+  later: boolean;
+  date: IslandDate;
+  /** The time of day, as typed. */
+  send_at: string;
+};
+
+function toRequest({
+  title,
+  body,
+  audience,
+  later,
+  date,
+  send_at,
+}: Values): NewAnnouncement {
+  return {
+    title: clean(parseAnnouncementTitle, title),
+    body: clean(parseAnnouncementBody, body),
+    audience,
+    send_at: later
+      ? islandInstant(date, clean(parseClockTime, send_at))
+      : undefined,
+  };
+}
+
+export function useAnnouncementForm(confirm: (sentence: string) => void) {
+  const { announcements } = useText();
+  const time = useIslandTime();
+  const dispatch = useAppDispatch();
+  const today = useFromServerNow(islandDateOf);
+  const blank: Values = {
+    title: '',
+    body: '',
+    audience: 'vendors',
+    later: false,
+    date: today,
+    send_at: '',
+  };
+  const form = useForm({ defaultValues: blank });
+  // Retry after a lost reply repeats the id, so that nobody gets the announcement twice.
+  const attempt = useRef<{ content: string; client_id: string }>(null);
+
+  const save = useSubmit(form, async (values) => {
+    const request = toRequest(values);
+    const content = JSON.stringify(request);
+    if (attempt.current?.content !== content)
+      attempt.current = { content, client_id: randomUUID() };
+    try {
+      await createAnnouncement({
+        ...request,
+        client_id: attempt.current.client_id,
+      });
+    } catch (thrown) {
+      // The server's clock decides what is too soon; this words its refusal in the reader's language.
+      if (toFailure(thrown).code !== 'send_at_too_soon') throw thrown;
+      const message = announcements.tooSoon(LIMITS.announcementLeadMinutes);
+      return form.setError('send_at', { message }, { shouldFocus: true });
+    }
+    attempt.current = null;
+    form.reset(blank);
+    dispatch(refetchAnnouncements());
+    confirm(
+      request.send_at
+        ? announcements.scheduledFor(time.dateTime(request.send_at))
+        : announcements.goingOut,
+    );
+  });
+
+  return { form, save, today };
+}
