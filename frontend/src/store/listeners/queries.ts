@@ -10,10 +10,6 @@ import {
 } from '../sessionSlice';
 import type { AppThunk, Listen } from '../types';
 
-interface Subscriptions {
-  getSubscriptionCount(cacheKey: string): number;
-}
-
 interface Endpoint {
   initiate(arg: unknown, options: object): UnknownAction;
 }
@@ -23,9 +19,7 @@ export function refetchOpenQueries(
   which: (endpointName: string, args: unknown) => boolean = () => true,
 ): AppThunk {
   return (dispatch, getState) => {
-    const subscriptions = dispatch(
-      api.internalActions.internal_getRTKQSubscriptions(),
-    ) as unknown as Subscriptions;
+    const subscriptions = dispatch(api.util.getMiddlewareState());
     const endpoints = api.endpoints as Record<string, Endpoint>;
     const running = dispatch(api.util.getRunningQueriesThunk());
 
@@ -36,7 +30,7 @@ export function refetchOpenQueries(
       // A call already under way may have been answered before the change that was missed.
       const earlier = running.find((call) => call.queryCacheKey === key);
       void Promise.resolve(earlier).then(() => {
-        if (!endpoint || subscriptions.getSubscriptionCount(key) === 0) return;
+        if (!endpoint || !subscriptions?.getSubscriptionCount(key)) return;
         dispatch(
           endpoint.initiate(entry?.originalArgs, {
             subscribe: false,
