@@ -57,7 +57,7 @@ export const layout = {
   /** From this window width the board shows columns. */
   wide: 900,
   form: 600,
-  page: 960,
+  page: 1000,
 } as const;
 
 export const feedback = {

@@ -1,6 +1,8 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
 import { DrawerActions } from '@react-navigation/native';
 import { Drawer } from 'expo-router/drawer';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { HeaderContext } from '@/components/ui/Header';
 import { useText } from '@/hooks/useText';
 import { colors, layout } from '@/styles/tokens';
@@ -42,14 +44,27 @@ export function AppDrawer({ subtitle, ...panel }: AppDrawerProps) {
               : () => navigation.dispatch(DrawerActions.openDrawer()),
           }}
         >
-          {children}
+          <Underneath docked={docked}>{children}</Underneath>
         </HeaderContext>
       )}
     />
   );
 }
 
+type UnderneathProps = { docked: boolean; children: ReactNode };
+
+/** Keeps a browser's keyboard focus out of the page while the drawer covers it. */
+function Underneath({ docked, children }: UnderneathProps) {
+  const inert = useDrawerStatus() === 'open' && !docked;
+  return (
+    <View {...{ inert }} style={styles.page}>
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  page: { flex: 1 },
   drawer: {
     width: layout.drawer,
     borderRightWidth: 0,

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
+import { LoadingState } from '@/components/ui/States';
 import { ToastHost } from '@/components/ui/Toast';
 import { useLanguageChoice } from '@/hooks/useText';
 import { declareLanguage } from '@/services/pageLanguage';
@@ -27,7 +28,7 @@ export function AppRoot() {
       <StatusBar style="dark" />
       <Provider store={store}>
         <PersistGate persistor={persistor}>
-          {(loaded || failed) && <Pages />}
+          {loaded || failed ? <Pages /> : <LoadingState />}
         </PersistGate>
       </Provider>
     </GestureHandlerRootView>

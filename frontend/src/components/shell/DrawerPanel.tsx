@@ -76,7 +76,7 @@ export function DrawerPanel({
             />
           ))}
         </Column>
-        <LanguageChips />
+        <LanguageChips onDark />
       </ScrollView>
     </SafeAreaView>
   );

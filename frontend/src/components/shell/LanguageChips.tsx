@@ -9,13 +9,20 @@ const LANGUAGES = [
   { value: 'es', label: 'Español' },
 ] as const;
 
-export function LanguageChips() {
+type LanguageChipsProps = { onDark?: boolean };
+
+export function LanguageChips({ onDark }: LanguageChipsProps) {
+  const chosen = useLanguageChoice();
   const dispatch = useAppDispatch();
   return (
     <ChoiceChips
       label={useText().common.language}
-      options={LANGUAGES}
-      value={useLanguageChoice()}
+      onDark={onDark}
+      options={LANGUAGES.map((option) => ({
+        ...option,
+        icon: option.value === chosen ? 'check' : undefined,
+      }))}
+      value={chosen}
       onChange={(language) => dispatch(languageChosen(language))}
     />
   );

@@ -22,6 +22,8 @@ type ChipProps = Omit<ChipOption<unknown>, 'value'> & {
   onPress: () => void;
   selected?: boolean;
   disabled?: boolean;
+  /** On the drawer, where the light chip is the one that stands out. */
+  onDark?: boolean;
   role?: keyof typeof SELECTION_ATTRIBUTE;
   style?: StyleProp<ViewStyle>;
 };
@@ -33,10 +35,12 @@ export function Chip({
   onPress,
   selected,
   disabled,
+  onDark = false,
   role = 'button',
   style,
 }: ChipProps) {
-  const ink = selected ? colors.white : colors.heading;
+  const filled = onDark ? !selected : selected;
+  const ink = filled ? colors.white : colors.heading;
   return (
     <Touchable
       role={role}
@@ -44,7 +48,7 @@ export function Chip({
       {...{ [SELECTION_ATTRIBUTE[role]]: selected }}
       onPress={onPress}
       disabled={disabled}
-      style={[styles.chip, selected && styles.selected, style]}
+      style={[styles.chip, filled && styles.filled, style]}
     >
       {icon && <Icon name={icon} size={18} color={ink} />}
       <Text variant="strong" color={ink} style={styles.text}>
@@ -81,7 +85,7 @@ const styles = StyleSheet.create({
     borderColor: colors.chipBorder,
     backgroundColor: colors.chip,
   },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  filled: { borderColor: colors.primary, backgroundColor: colors.primary },
   text: { fontSize: 14 },
   count: {
     minWidth: 21,

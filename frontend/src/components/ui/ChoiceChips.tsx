@@ -12,6 +12,7 @@ type ChoiceChipsProps<Value> = {
   /** One sliding line instead of wrapped ones, for a long filter above a list. */
   scroll?: boolean;
   disabled?: boolean;
+  onDark?: boolean;
   error?: string;
 };
 
@@ -23,6 +24,7 @@ export function ChoiceChips<Value>({
   showLabel,
   scroll,
   disabled,
+  onDark,
   error,
 }: ChoiceChipsProps<Value>) {
   const chips = (
@@ -34,6 +36,7 @@ export function ChoiceChips<Value>({
           role="radio"
           selected={own === value}
           disabled={disabled}
+          onDark={onDark}
           onPress={() => onChange(own)}
         />
       ))}

@@ -22,15 +22,16 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={styles.content}>
+          {children}
+        </KeyboardAvoidingView>
+        {/* Last, so that a browser gives the first focus to the content. */}
         <Pressable
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
           style={styles.scrim}
         />
-        <KeyboardAvoidingView behavior="padding" style={styles.content}>
-          {children}
-        </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -39,5 +40,5 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.scrim },
-  content: { flex: 1, pointerEvents: 'box-none' },
+  content: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
 });
