@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { InlineError } from '@/components/ui/InlineError';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -31,6 +32,7 @@ type AvailabilityBarProps = {
 export function AvailabilityBar({ store, besideHours }: AvailabilityBarProps) {
   const { bar } = useText().hours;
   const state = useStoreState(store);
+  const offline = useOffline();
   const controls = useAvailabilityControls(store);
   const stores = useOwnStores();
   const [sheet, setSheet] = useState<'pause' | 'busy' | null>(null);
@@ -55,12 +57,7 @@ export function AvailabilityBar({ store, besideHours }: AvailabilityBarProps) {
     if (store.status !== 'approved') return [];
     if (state === 'byAdmin')
       return ownerCanReopen(store) ? [{ ...end, label: bar.endOwnPause }] : [];
-    if (state === 'automatic') return [{ ...end, variant: 'primary' }];
-    if (ownerCanReopen(store))
-      return [
-        { ...pause, label: bar.change },
-        { ...end, variant: 'primary' },
-      ];
+    if (ownerCanReopen(store)) return [{ ...end, variant: 'primary' }];
     if (state === 'open')
       return [{ label: bar.busy, onPress: () => setSheet('busy') }, pause];
     if (state !== 'noHours') return [pause];
@@ -82,9 +79,18 @@ export function AvailabilityBar({ store, besideHours }: AvailabilityBarProps) {
       aria-label={bar.label}
       style={[styles.bar, { backgroundColor: fill, borderColor: `${ink}33` }]}
     >
-      <Row wrap style={styles.line}>
+      <Row wrap gap="xs" style={styles.line}>
         <StoreStanding store={store} showName={stores.length > 1} />
-        <Row style={styles.buttons}>
+        <Row gap="xs">
+          {(state === 'paused' || state === 'untilReopened') && (
+            <IconButton
+              icon="pencil"
+              label={bar.change}
+              color={ink}
+              disabled={offline}
+              onPress={() => setSheet('pause')}
+            />
+          )}
           {actions().map((action) => (
             <BarButton key={action.label} {...action} />
           ))}
@@ -139,7 +145,6 @@ function OtherStore({ store }: OtherStoreProps) {
 const styles = StyleSheet.create({
   bar: { padding: 6, borderRadius: radius.header, borderWidth: 1 },
   line: { minHeight: 48, justifyContent: 'flex-end', paddingLeft: 6 },
-  buttons: { gap: 6 },
   button: { paddingHorizontal: space.md },
   others: { paddingTop: 6, paddingLeft: 6, borderTopWidth: 1 },
 });

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AlertCheck } from '@/components/alerts/AlertCheck';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { InlineError } from '@/components/ui/InlineError';
 import { Screen } from '@/components/ui/Screen';
@@ -29,7 +29,6 @@ import { useDetailsForm } from './useDetailsForm';
 
 /** Switching stores in the drawer leaves the screen in place, so a store with unsaved changes is held until they are settled. */
 export function StoreSettingsScreen() {
-  const { discard } = useText().common;
   const dispatch = useAppDispatch();
   const current = useCurrentStore();
   const [unsavedId, setUnsavedId] = useState<Uuid | null>(null);
@@ -41,16 +40,12 @@ export function StoreSettingsScreen() {
   return (
     <>
       <Settings key={store.id} store={store} onUnsaved={setUnsavedId} />
-      <ConfirmDialog
-        danger
-        open={store.id !== current?.id}
-        title={discard.title}
-        message={discard.message}
-        confirmLabel={discard.confirm}
-        cancelLabel={discard.keep}
-        onConfirm={() => setUnsavedId(null)}
-        onCancel={() => dispatch(storeChosen(store.id))}
-      />
+      {store.id !== current?.id && (
+        <DiscardDialog
+          onDiscard={() => setUnsavedId(null)}
+          onKeep={() => dispatch(storeChosen(store.id))}
+        />
+      )}
     </>
   );
 }

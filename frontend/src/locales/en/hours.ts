@@ -22,7 +22,7 @@ export const hours = {
   bar: {
     label: 'Availability',
     pause: 'Pause',
-    change: 'Change',
+    change: 'Change the pause',
     reopen: 'Reopen',
     reopenAll: 'Reopen all',
     endOwnPause: 'End my pause',

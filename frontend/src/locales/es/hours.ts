@@ -28,7 +28,7 @@ export const hours: typeof english = {
   bar: {
     label: 'Disponibilidad',
     pause: 'Pausar',
-    change: 'Cambiar',
+    change: 'Cambiar la pausa',
     reopen: 'Reabrir',
     reopenAll: 'Reabrir todas',
     endOwnPause: 'Quitar mi pausa',

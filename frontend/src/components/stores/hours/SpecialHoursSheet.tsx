@@ -4,10 +4,12 @@ import {
   textParser,
   type SpecialHours,
 } from '@food-delivery/domain';
+import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DateInput } from '@/components/ui/DateInput';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { InlineError } from '@/components/ui/InlineError';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
@@ -47,7 +49,11 @@ export function SpecialHoursSheet({
       ranges: run?.ranges.map((range) => toTyped(range, time)) ?? [],
     },
   });
-  const { control, formState } = form;
+  const {
+    control,
+    formState: { isDirty, isSubmitted },
+  } = form;
+  const [leaving, setLeaving] = useState(false);
   const [date, until] = form.watch(['date', 'until']);
   const latest = addMonths(today, SPECIAL_HOURS_YEARS * 12);
   const replaces = calendar.data?.special.some(
@@ -91,11 +97,15 @@ export function SpecialHoursSheet({
     />
   );
 
+  if (leaving)
+    return (
+      <DiscardDialog onDiscard={onClose} onKeep={() => setLeaving(false)} />
+    );
   return (
     <Sheet
       open
       title={run ? words.editTitle : words.addTitle}
-      onClose={onClose}
+      onClose={isDirty ? () => setLeaving(true) : onClose}
     >
       <TextField
         control={control}
@@ -116,7 +126,7 @@ export function SpecialHoursSheet({
             dayName={words.title}
             value={field.value}
             onChange={field.onChange}
-            checked={formState.isSubmitted}
+            checked={isSubmitted}
           />
         )}
       />

@@ -33,19 +33,37 @@ export function WeekCard({ draft }: WeekCardProps) {
             {SHOWN_DAYS.map((weekday) => (
               <Day key={weekday} weekday={weekday} week={week} draft={draft} />
             ))}
-            <Row spread aria-hidden>
-              {words.axis.map((hour, index) => (
-                <Text key={index} variant="label">
-                  {hour}
-                </Text>
-              ))}
-            </Row>
+            <Axis />
           </View>
         </>
       ) : (
         <LoadState error={draft.error} onRetry={draft.retry} />
       )}
     </Card>
+  );
+}
+
+/** The inner labels are centred on the bars' ticks, and the outer two start and end with the bars. */
+function Axis() {
+  const { axis } = useText().hours.week;
+  return (
+    <View aria-hidden style={styles.axis}>
+      {axis.map((hour, index) => {
+        const align =
+          index === 0 ? 'left' : index === axis.length - 1 ? 'right' : 'center';
+        return (
+          <Text
+            key={index}
+            variant="label"
+            align={align}
+            numberOfLines={1}
+            style={[styles.hour, { flex: align === 'center' ? 2 : 1 }]}
+          >
+            {hour}
+          </Text>
+        );
+      })}
+    </View>
   );
 }
 
@@ -60,7 +78,7 @@ function Day({ weekday, week, draft }: DayProps) {
   const unfolded = draft.editing === weekday;
   const sound = isSound(typed);
   const wrong = !sound && (draft.refused || !unfolded);
-  const summary = wrong ? words.check : sound ? wordRanges(ranges) : '…';
+  const summary = wrong ? words.check : wordRanges(ranges);
 
   return (
     <>
@@ -82,7 +100,8 @@ function Day({ weekday, week, draft }: DayProps) {
             }
             style={styles.summary}
           >
-            {summary}
+            {/* A summary that changed height would move the field being typed in. */}
+            {unfolded && !wrong ? '' : summary}
           </Text>
           <Icon
             name={unfolded ? 'chevron-up' : 'chevron-down'}
@@ -122,6 +141,8 @@ const styles = StyleSheet.create({
   words: { alignItems: 'flex-start' },
   name: { flexShrink: 0 },
   summary: { flex: 1 },
+  axis: { flexDirection: 'row' },
+  hour: { fontSize: 11, letterSpacing: 0 },
   editor: {
     marginHorizontal: -space.sm,
     marginVertical: space.xs,

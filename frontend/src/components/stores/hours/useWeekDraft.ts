@@ -24,6 +24,9 @@ export type WeekDraft = Loading<TypedWeek> & {
   discard: () => void;
 };
 
+const same = (one: unknown, other: unknown): boolean =>
+  JSON.stringify(one) === JSON.stringify(other);
+
 /** The saved week with the days edited here laid over it, so that other days still follow other devices. */
 export function useWeekDraft(store: Store): WeekDraft {
   const time = useIslandTime();
@@ -40,13 +43,18 @@ export function useWeekDraft(store: Store): WeekDraft {
     data: week,
     error,
     retry,
-    dirty: JSON.stringify(week) !== JSON.stringify(saved),
+    dirty: !same(week, saved),
     editing,
     edit,
     change: (weekdays, ranges) =>
       setEdits((before) => ({
         ...before,
-        ...Object.fromEntries(weekdays.map((weekday) => [weekday, ranges])),
+        ...Object.fromEntries(
+          weekdays.map((weekday) => [
+            weekday,
+            same(ranges, saved?.[weekday]) ? undefined : ranges,
+          ]),
+        ),
       })),
     refused: checked && wrongDay >= 0,
     check() {
