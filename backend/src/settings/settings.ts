@@ -57,9 +57,17 @@ function logLevel(env: Environment): string {
     : refuse('LOG_LEVEL', `use one of ${LOG_LEVELS.join(', ')}.`);
 }
 
+function isNetwork(text: string): boolean {
+  const [, address = '', prefix = 1] =
+    /^([^/]+)(?:\/([1-9]\d*))?$/.exec(text) ?? [];
+  return (
+    isIP(address) !== 0 && Number(prefix) <= (isIP(address) === 4 ? 32 : 128)
+  );
+}
+
 function trustedProxies(env: Environment): string[] {
   return list(env, 'TRUST_PROXY').map((proxy) =>
-    NAMED_NETWORKS.includes(proxy) || isIP(proxy.replace(/\/\d{1,3}$/, ''))
+    NAMED_NETWORKS.includes(proxy) || isNetwork(proxy)
       ? proxy
       : refuse(
           'TRUST_PROXY',

@@ -6,6 +6,7 @@ import { Secrets } from '../access/secrets';
 import { TokenService } from '../access/token.service';
 import { PrismaService } from '../database/prisma.service';
 import { notFound } from '../errors/api-error';
+import type { Upload } from '../generated/prisma/client';
 import { Settings } from '../settings/settings';
 import { photoFile } from './photo-files';
 import { uploadIdOf, uploadUrl } from './upload-url';
@@ -22,7 +23,7 @@ export interface PhotoToSend {
   isPublic: boolean;
 }
 
-/** A thread, a dispute or a store that shows a photo, and the people in it. */
+/** A thread or a dispute that shows a photo, and the people in it. */
 interface Showing {
   owner_id: Uuid | null;
   customer_id: Uuid | null;
@@ -50,53 +51,45 @@ export class PhotoAccessService {
     const allowed =
       isPublic ||
       (this.secrets.isPartnerKey(partnerKey)
-        ? await this.customerSideMaySee(upload.id, upload.owner_id)
-        : await this.maySee(
-            await this.tokens.verify(token),
-            upload.id,
-            upload.owner_id,
-          ));
+        ? await this.customerSideMaySee(upload)
+        : await this.maySee(await this.tokens.verify(token), upload));
     if (!allowed) throw notFound('photo');
     return { file: photoFile(this.settings.dataDir, upload.id), isPublic };
   }
 
-  private async maySee(
-    caller: Caller,
-    id: Uuid,
-    uploaderId: Uuid,
-  ): Promise<boolean> {
+  private async maySee(caller: Caller, upload: Upload): Promise<boolean> {
     return (
-      canSee(caller, uploaderId) ||
-      (await this.showings(id)).some(({ owner_id }) => canSee(caller, owner_id))
+      canSee(caller, upload.owner_id) ||
+      (await this.showings(upload)).some(({ owner_id }) =>
+        canSee(caller, owner_id),
+      )
     );
   }
 
-  private async customerSideMaySee(
-    id: Uuid,
-    uploaderId: Uuid,
-  ): Promise<boolean> {
+  private async customerSideMaySee(upload: Upload): Promise<boolean> {
     const byCustomer = await this.prisma.profile.count({
-      where: { id: uploaderId, role: 'customer' },
+      where: { id: upload.owner_id, role: 'customer' },
     });
     return (
       byCustomer > 0 ||
-      (await this.showings(id)).some(({ customer_id }) => customer_id !== null)
+      (await this.showings(upload)).some(
+        ({ customer_id }) => customer_id !== null,
+      )
     );
   }
 
-  private showings(id: Uuid): Promise<Showing[]> {
+  /** Only the uploader can share a photo. A direct writer's message that quotes its URL counts for nothing. */
+  private showings({ id, owner_id }: Upload): Promise<Showing[]> {
     const url = uploadUrl(id);
     return this.prisma.$queryRaw`
       select s.owner_id, t.customer_id from messages m
         join chat_threads t on t.id = m.thread_id
         left join stores s on s.id = t.store_id
-      where m.photo_url = ${url}
+      where m.photo_url = ${url} and m.sender_id = ${owner_id}::uuid
       union all
       select s.owner_id, null from disputes d
         join orders o on o.id = d.order_id
         join stores s on s.id = o.store_id
-      where d.photo_urls @> array[${url}::text]
-      union all
-      select owner_id, null from stores where document_urls @> array[${url}::text]`;
+      where d.photo_urls @> array[${url}::text] and d.opened_by = ${owner_id}::uuid`;
   }
 }

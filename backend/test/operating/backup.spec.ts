@@ -2,7 +2,15 @@ import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { create, extract } from 'tar';
 import { operate } from '../../src/operator/operate';
-import { embeddedStorage, eventually, removeFolder, scratchFolder, TestApi, useApi, type SignedIn } from '../support';
+import {
+  embeddedStorage,
+  eventually,
+  removeFolder,
+  scratchFolder,
+  TestApi,
+  useApi,
+  type SignedIn,
+} from '../support';
 
 const folder = scratchFolder();
 const file = join(folder, 'backup.tar.gz');
@@ -15,7 +23,9 @@ let photo: string;
 let original: Record<string, string[]>;
 
 async function everyTable(api: TestApi) {
-  const tables = await api.sql(`select tablename from pg_tables where schemaname = 'public' and tablename <> 'migrations'`);
+  const tables = await api.sql(
+    `select tablename from pg_tables where schemaname = 'public' and tablename <> 'migrations'`,
+  );
   const contents: Record<string, string[]> = {};
   for (const { tablename } of tables) {
     const rows = await api.sql(`select whole::text from ${tablename} whole`);
@@ -28,7 +38,11 @@ async function altered(name: string, change: (unpacked: string) => void) {
   const unpacked = scratchFolder();
   await extract({ file, cwd: unpacked });
   change(unpacked);
-  await create({ file: join(folder, name), cwd: unpacked, gzip: true }, ['manifest.json', 'tables', 'photos']);
+  await create({ file: join(folder, name), cwd: unpacked, gzip: true }, [
+    'manifest.json',
+    'tables',
+    'photos',
+  ]);
   removeFolder(unpacked);
   return join(folder, name);
 }
@@ -36,29 +50,65 @@ async function altered(name: string, change: (unpacked: string) => void) {
 function withManifest(name: string, changes: object) {
   return altered(name, (unpacked) => {
     const manifest = join(unpacked, 'manifest.json');
-    writeFileSync(manifest, JSON.stringify({ ...JSON.parse(readFileSync(manifest, 'utf8')), ...changes }));
+    writeFileSync(
+      manifest,
+      JSON.stringify({
+        ...JSON.parse(readFileSync(manifest, 'utf8')),
+        ...changes,
+      }),
+    );
   });
 }
 
 beforeAll(async () => {
   await source.open({}, embeddedStorage);
   // Frozen alike, so that no periodic job changes a row between the two comparisons.
-  for (const api of [source, target]) await api.setClock('2027-01-15T23:00:00Z');
+  for (const api of [source, target])
+    await api.setClock('2027-01-15T23:00:00Z');
   vendor = await source.vendor({ full_name: 'Zoë "Q" O\'Neil\\\r\n\u2028🐚' });
   const admin = await source.admin();
   photo = await source.photo(vendor, 'document');
   store = await source.store(vendor, { document_urls: [photo] });
   const item = await source.item(store, { price: '9999.90' });
   const order = await source.order(store, { note: 'tab\there' });
-  await source.insert('order_lines', { order_id: order.id, item_id: item.id, name_snapshot: 'Conch', unit_price: '25.00', qty: 1 });
+  await source.insert('order_lines', {
+    order_id: order.id,
+    item_id: item.id,
+    name_snapshot: 'Conch',
+    unit_price: '25.00',
+    qty: 1,
+  });
   await source.sql(`update orders set status = 'accepted', prep_minutes = 20`);
-  const thread = await source.insert('chat_threads', { kind: 'order', order_id: order.id });
-  await source.insert('messages', { thread_id: thread.id, sender_id: vendor.id, body: 'On its way' });
-  await source.insert('disputes', { order_id: order.id, opened_by: vendor.id, reason: 'Late' });
-  await source.insert('announcements', { author_id: admin.id, title: 'Storm', body: 'Stay safe', audience: 'all' });
-  await source.insert('special_hours', { store_id: store.id, day: '2027-12-25', opens: ['09:00'], closes: ['12:00'] });
+  const thread = await source.insert('chat_threads', {
+    kind: 'order',
+    order_id: order.id,
+  });
+  await source.insert('messages', {
+    thread_id: thread.id,
+    sender_id: vendor.id,
+    body: 'On its way',
+  });
+  await source.insert('disputes', {
+    order_id: order.id,
+    opened_by: vendor.id,
+    reason: 'Late',
+  });
+  await source.insert('announcements', {
+    author_id: admin.id,
+    title: 'Storm',
+    body: 'Stay safe',
+    audience: 'all',
+  });
+  await source.insert('special_hours', {
+    store_id: store.id,
+    day: '2027-12-25',
+    opens: ['09:00'],
+    closes: ['12:00'],
+  });
   await admin.patch('/profile', { full_name: 'Renamed' }).expect(200);
-  await source.sql(`insert into profiles (email) select n || '@example.com' from generate_series(1, 2500) n`);
+  await source.sql(
+    `insert into profiles (email) select n || '@example.com' from generate_series(1, 2500) n`,
+  );
   await source.sweep();
   original = await everyTable(source);
   await operate(source.env, 'backUp', file);
@@ -71,24 +121,42 @@ afterAll(async () => {
 
 it('writes a file that only its owner can read, and never overwrites one', async () => {
   expect(statSync(file).mode & 0o777).toBe(0o600);
-  await expect(operate(source.env, 'backUp', file)).rejects.toThrow(/exists already/);
+  await expect(operate(source.env, 'backUp', file)).rejects.toThrow(
+    /exists already/,
+  );
 });
 
 it('refuses what is not a whole backup of this version, and changes nothing', async () => {
   const before = await everyTable(target);
   writeFileSync(join(folder, 'text'), 'not a backup');
-  writeFileSync(join(folder, 'cut'), readFileSync(file).subarray(0, statSync(file).size / 2));
+  writeFileSync(
+    join(folder, 'cut'),
+    readFileSync(file).subarray(0, statSync(file).size / 2),
+  );
   const refusals: [string, RegExp][] = [
     [join(folder, 'absent'), /cannot be read as a backup/],
     [join(folder, 'text'), /cannot be read as a backup/],
     [join(folder, 'cut'), /cannot be read as a backup|damaged/],
     [await withManifest('future', { format: 2 }), /has format 2/],
-    [await withManifest('older', { migrations: ['0001_common'] }), /another version/],
-    [await withManifest('outside', { photos: ['../manifest.json'] }), /damaged/],
-    [await altered('short', (unpacked) => writeFileSync(join(unpacked, 'tables/stores.jsonl'), '')), /rows of stores are missing/],
+    [
+      await withManifest('older', { migrations: ['0001_common'] }),
+      /another version/,
+    ],
+    [
+      await withManifest('outside', { photos: ['../manifest.json'] }),
+      /damaged/,
+    ],
+    [
+      await altered('short', (unpacked) =>
+        writeFileSync(join(unpacked, 'tables/stores.jsonl'), ''),
+      ),
+      /rows of stores are missing/,
+    ],
   ];
   for (const [path, sentence] of refusals) {
-    await expect(operate(target.env, 'restore', path)).rejects.toThrow(sentence);
+    await expect(operate(target.env, 'restore', path)).rejects.toThrow(
+      sentence,
+    );
   }
   expect(await everyTable(target)).toEqual(before);
   expect(existsSync(join(target.env.DATA_DIR!, 'photos'))).toBe(false);
@@ -99,11 +167,20 @@ it('restores every table and photo into a running server, with sign-ins and rule
   expect(await everyTable(target)).toEqual(original);
 
   await eventually(() => expect(target.partnerKey).toBe(source.partnerKey));
-  const restoredPhoto = await target.as(vendor).get(photo.replace('/api', '')).expect(200);
-  expect(restoredPhoto.body).toEqual((await vendor.get(photo.replace('/api', ''))).body);
+  const restoredPhoto = await target
+    .as(vendor)
+    .get(photo.replace('/api', ''))
+    .expect(200);
+  expect(restoredPhoto.body).toEqual(
+    (await vendor.get(photo.replace('/api', ''))).body,
+  );
   expect((await target.order(store)).number).toBe(1002);
-  await expect(target.sql(`update orders set status = 'delivered'`)).rejects.toMatchObject({ code: 'FD409' });
-  await expect(target.sql('delete from profiles')).rejects.toMatchObject({ code: '23503' });
+  await expect(
+    target.sql(`update orders set status = 'delivered'`),
+  ).rejects.toMatchObject({ code: 'FD409' });
+  await expect(target.sql('delete from profiles')).rejects.toMatchObject({
+    code: '23503',
+  });
 });
 
 it('replaces data in use only when asked to, and then signs devices out', async () => {

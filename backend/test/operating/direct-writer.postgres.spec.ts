@@ -10,16 +10,22 @@ let vendor: SignedIn;
 let store: { id: string };
 let item: { id: string };
 
-const write = async (text: string, values?: unknown[]) => (await writer.query(text, values)).rows;
+const write = async (text: string, values?: unknown[]) =>
+  (await writer.query(text, values)).rows;
 
 async function placeOrder() {
   await write('begin');
-  const [customer] = await write(`insert into profiles (role, full_name, email) values ('customer', 'Ana', 'ana@example.com') returning id`);
+  const [customer] = await write(
+    `insert into profiles (role, full_name, email) values ('customer', 'Ana', 'ana@example.com') returning id`,
+  );
   const [order] = await write(
     'insert into orders (store_id, customer_id, subtotal, delivery_fee, total) values ($1, $2, 25, 5, 30) returning *',
     [store.id, customer.id],
   );
-  await write(`insert into order_lines (order_id, item_id, name_snapshot, unit_price, qty) values ($1, $2, 'Conch', 12.5, 2)`, [order.id, item.id]);
+  await write(
+    `insert into order_lines (order_id, item_id, name_snapshot, unit_price, qty) values ($1, $2, 'Conch', 12.5, 2)`,
+    [order.id, item.id],
+  );
   await write('commit');
   return order;
 }
@@ -31,7 +37,9 @@ beforeAll(async () => {
   item = await api.item(store);
   const url = new URL(api.databaseUrl!);
   url.username = role;
-  url.password = /Password: (.+)/.exec(await operate(api.env, 'addDirectWriter', role))![1]!;
+  url.password = /Password: (.+)/.exec(
+    await operate(api.env, 'addDirectWriter', role),
+  )![1]!;
   writer = new Client(url.href);
   await writer.connect();
 });
@@ -45,41 +53,84 @@ afterAll(async () => {
 it('places an order that rings the kitchen, and carries it', async () => {
   const socket = await api.socket(vendor);
   const { id } = await placeOrder();
-  expect(await socket.next('order.created')).toMatchObject({ id, status: 'placed', lines: [{ qty: 2 }] });
-  await vendor.post(`/orders/${id}/transition`, { to: 'accepted', prep_minutes: 20 }).expect(200);
+  expect(await socket.next('order.created')).toMatchObject({
+    id,
+    status: 'placed',
+    lines: [{ qty: 2 }],
+  });
+  await vendor
+    .post(`/orders/${id}/transition`, { to: 'accepted', prep_minutes: 20 })
+    .expect(200);
   await vendor.post(`/orders/${id}/transition`, { to: 'ready' }).expect(200);
-  for (const status of ['picked_up', 'delivered']) await write('update orders set status = $2 where id = $1', [id, status]);
+  for (const status of ['picked_up', 'delivered'])
+    await write('update orders set status = $2 where id = $1', [id, status]);
   await socket.next('order.updated', ({ status }) => status === 'delivered');
 });
 
 it('reads stores, their availability and menus, and edits customers', async () => {
-  expect(await write('select store_refusal(s, platform_now()) as refusal from stores s')).toEqual([{ refusal: null }]);
-  expect(await write('select name from menu_items i where item_is_orderable(i)')).toEqual([{ name: 'Conch Fritters' }]);
+  expect(
+    await write(
+      'select store_refusal(s, platform_now()) as refusal from stores s',
+    ),
+  ).toEqual([{ refusal: null }]);
+  expect(
+    await write('select name from menu_items i where item_is_orderable(i)'),
+  ).toEqual([{ name: 'Conch Fritters' }]);
   const customer = await api.customer();
-  expect(await write(`update profiles set full_name = 'Bo' where id = $1 returning full_name`, [customer.id])).toEqual([{ full_name: 'Bo' }]);
+  expect(
+    await write(
+      `update profiles set full_name = 'Bo' where id = $1 returning full_name`,
+      [customer.id],
+    ),
+  ).toEqual([{ full_name: 'Bo' }]);
 });
 
 it("chats as the customer, never as the store, and sees no store's support thread", async () => {
   const order = await placeOrder();
-  const [thread] = await write(`insert into chat_threads (kind, order_id) values ('order', $1) returning id`, [order.id]);
-  const say = (sender: string) => write(`insert into messages (thread_id, sender_id, body) values ($1, $2, 'Hello')`, [thread.id, sender]);
+  const [thread] = await write(
+    `insert into chat_threads (kind, order_id) values ('order', $1) returning id`,
+    [order.id],
+  );
+  const say = (sender: string) =>
+    write(
+      `insert into messages (thread_id, sender_id, body) values ($1, $2, 'Hello')`,
+      [thread.id, sender],
+    );
   await say(order.customer_id);
   await expect(say(vendor.id)).rejects.toMatchObject({ code: 'FD404' });
 
-  const support = await api.insert('chat_threads', { kind: 'support', store_id: store.id });
-  await api.insert('messages', { thread_id: support.id, sender_id: vendor.id, body: 'Private' });
-  expect(await write('select id from chat_threads')).toEqual([{ id: thread.id }]);
+  const support = await api.insert('chat_threads', {
+    kind: 'support',
+    store_id: store.id,
+  });
+  await api.insert('messages', {
+    thread_id: support.id,
+    sender_id: vendor.id,
+    body: 'Private',
+  });
+  expect(await write('select id from chat_threads')).toEqual([
+    { id: thread.id },
+  ]);
   expect(await write('select body from messages')).toEqual([{ body: 'Hello' }]);
 });
 
 it("neither sees nor changes a vendor's or an admin's profile", async () => {
-  expect(await write(`select from profiles where role <> 'customer'`)).toEqual([]);
-  expect(await write(`update profiles set email = 'taken@example.com' where id = $1 returning id`, [vendor.id])).toEqual([]);
+  expect(await write(`select from profiles where role <> 'customer'`)).toEqual(
+    [],
+  );
+  expect(
+    await write(
+      `update profiles set email = 'taken@example.com' where id = $1 returning id`,
+      [vendor.id],
+    ),
+  ).toEqual([]);
 });
 
 it.each(['accepted', 'rejected'])('cannot mark an order %s', async (status) => {
   const { id } = await placeOrder();
-  await expect(write('update orders set status = $2 where id = $1', [id, status])).rejects.toMatchObject({ code: 'FD403' });
+  await expect(
+    write('update orders set status = $2 where id = $1', [id, status]),
+  ).rejects.toMatchObject({ code: 'FD403' });
 });
 
 it.each([
@@ -103,8 +154,14 @@ it.each([
 });
 
 it('can be set up again, but not on a privileged or an ill-named role', async () => {
-  expect(await operate(api.env, 'addDirectWriter', role)).toMatch(/password is unchanged/);
+  expect(await operate(api.env, 'addDirectWriter', role)).toMatch(
+    /password is unchanged/,
+  );
   const [owner] = await api.sql('select current_user as name');
-  await expect(operate(api.env, 'addDirectWriter', owner!.name)).rejects.toThrow(/more rights/);
-  await expect(operate(api.env, 'addDirectWriter', 'a"; drop table orders')).rejects.toThrow(/lower-case letters/);
+  await expect(
+    operate(api.env, 'addDirectWriter', owner!.name),
+  ).rejects.toThrow(/more rights/);
+  await expect(
+    operate(api.env, 'addDirectWriter', 'a"; drop table orders'),
+  ).rejects.toThrow(/lower-case letters/);
 });
