@@ -1,6 +1,7 @@
 import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { create, extract } from 'tar';
+import { Sweeper } from '../../src/database/sweeper';
 import { operate } from '../../src/operator/operate';
 import {
   embeddedStorage,
@@ -62,9 +63,9 @@ function withManifest(name: string, changes: object) {
 
 beforeAll(async () => {
   await source.open({}, embeddedStorage);
-  // Frozen alike, so that no periodic job changes a row between the two comparisons.
+  // No periodic job may change a row between the two sides of a comparison.
   for (const api of [source, target])
-    await api.setClock('2027-01-15T23:00:00Z');
+    await api.app.get(Sweeper).onModuleDestroy();
   vendor = await source.vendor({ full_name: 'Zoë "Q" O\'Neil\\\r\n\u2028🐚' });
   const admin = await source.admin();
   photo = await source.photo(vendor, 'document');
@@ -109,7 +110,6 @@ beforeAll(async () => {
   await source.sql(
     `insert into profiles (email) select n || '@example.com' from generate_series(1, 2500) n`,
   );
-  await source.sweep();
   original = await everyTable(source);
   await operate(source.env, 'backUp', file);
 });
