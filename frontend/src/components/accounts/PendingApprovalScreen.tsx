@@ -1,5 +1,6 @@
 import { formatPhone } from '@food-delivery/domain';
 import { router } from 'expo-router';
+import { ContactSupportButton } from '@/components/chat/ContactSupportButton';
 import { hasOpened } from '@/components/shell/destinations';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -59,6 +60,7 @@ export function PendingApprovalScreen() {
           </>
         )}
       </Card>
+      <ContactSupportButton storeId={store.id} />
       {trading.map(({ id, name }) => (
         <Button
           key={id}
