@@ -64,6 +64,8 @@ export async function renderApp(path: string, setting?: Setting) {
   const context = getMockContext(resolve(__dirname, '../../src/app'));
   const view = render(createElement(ExpoRoot, { context, location: path }));
   await advance();
+  // An admin's screen mounts, and starts to load, only once the gate has been passed.
+  await advance();
   return { ...view, getPathname: () => routerStore.getRouteInfo().pathname };
 }
 

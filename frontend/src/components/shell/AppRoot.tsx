@@ -10,6 +10,7 @@ import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { LoadingState } from '@/components/ui/States';
 import { ToastHost } from '@/components/ui/Toast';
+import { useProfile } from '@/hooks/useAccount';
 import { useLanguageChoice } from '@/hooks/useText';
 import { declareLanguage } from '@/services/pageLanguage';
 import { persistor, store } from '@/store';
@@ -36,12 +37,14 @@ export function AppRoot() {
 }
 
 function Pages() {
+  const profile = useProfile();
   const language = useLanguageChoice();
   useEffect(() => declareLanguage(language), [language]);
   return (
     <CrashBoundary>
       <Slot />
-      <ToastHost />
+      {/* One account's toast does not outlast its sign-in. */}
+      <ToastHost key={profile?.id} />
     </CrashBoundary>
   );
 }

@@ -3,33 +3,27 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useNavigation } from 'expo-router';
-import { useState } from 'react';
-import { useText } from '@/hooks/useText';
-import { ConfirmDialog } from './ConfirmDialog';
+import { useEffect, useState } from 'react';
+import { holdPage } from '@/services/pageHold';
+import { DiscardDialog } from './DiscardDialog';
 
 type DiscardGuardProps = { when: boolean };
 
 /** Asks before a screen with unsaved changes is left. */
 export function DiscardGuard({ when }: DiscardGuardProps) {
-  const { discard } = useText().common;
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
+  useEffect(() => (when ? holdPage() : undefined), [when]);
 
   if (!leaving) return null;
   return (
-    <ConfirmDialog
-      open
-      danger
-      title={discard.title}
-      message={discard.message}
-      confirmLabel={discard.confirm}
-      cancelLabel={discard.keep}
-      onConfirm={() => {
+    <DiscardDialog
+      onDiscard={() => {
         setLeaving(null);
         navigation.dispatch(leaving);
       }}
-      onCancel={() => setLeaving(null)}
+      onKeep={() => setLeaving(null)}
     />
   );
 }
