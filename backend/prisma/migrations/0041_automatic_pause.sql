@@ -43,45 +43,57 @@ return (
 
 -- `timed_out` lasts until the owner reopens. `no_device` ends when a device returns.
 create function due_auto_pause(s stores) returns text
+language plpgsql stable as $$
+declare
+  counted_from timestamptz := coalesce((select reset_at from auto_pause_resets where store_id = s.id), '-infinity');
+  unheard_since timestamptz := (select since from unheard_stores where store_id = s.id);
+begin
+  if s.pause_after_timeouts then
+    if s.auto_pause_reason = 'timed_out' or timed_out_twice(s.id, counted_from) then
+      return 'timed_out';
+    end if;
+  end if;
+  if s.pause_when_unheard and unheard_since is not null then
+    if s.auto_pause_reason = 'no_device' or (
+      greatest(unheard_since, counted_from) <= platform_now() - interval '5 minutes'
+      and store_refusal(s, platform_now()) is null
+    ) then
+      return 'no_device';
+    end if;
+  end if;
+  return null;
+end $$;
+
+create index on orders (late_at) where late_at is not null;
+
+-- The few stores whose automatic pause could change, so that the rest cost nothing each second.
+create function auto_pause_candidates() returns setof uuid
 language sql stable
-return (
-  select case
-    when s.pause_after_timeouts
-      and (s.auto_pause_reason = 'timed_out' or timed_out_twice(s.id, counted_from))
-    then 'timed_out'
-    when s.pause_when_unheard and unheard_since is not null and (
-      s.auto_pause_reason = 'no_device'
-      or (
-        greatest(unheard_since, counted_from) <= platform_now() - interval '5 minutes'
-        and store_refusal(s, platform_now()) is null
-      )
-    ) then 'no_device'
-  end
-  from (
-    select
-      coalesce((select reset_at from auto_pause_resets where store_id = s.id), '-infinity') as counted_from,
-      (select since from unheard_stores where store_id = s.id) as unheard_since
-  ) facts
-);
+begin atomic
+  select id from stores
+  where auto_pause_reason is not null
+    or (pause_when_unheard and id in (select store_id from unheard_stores))
+    or (pause_after_timeouts and id in (
+      select store_id from orders where late_at > platform_now() - interval '1 hour'
+    ));
+end;
 
 -- One process at a time does this work. The others skip their turn.
 create function watch_stores() returns void
 language plpgsql as $$
+declare
+  changing uuid[];
 begin
   if not pg_try_advisory_xact_lock(hashtext('watch_stores')) then
     return;
   end if;
   perform track_unheard_stores();
 
-  -- Locked first and decided afterwards, so that an owner's reopening in between is seen.
-  declare
-    changing uuid[] := array(
-      select id from stores s
-      where case when pause_when_unheard or pause_after_timeouts or auto_pause_reason is not null
-        then auto_pause_reason is distinct from due_auto_pause(s) end
-      for no key update skip locked
-    );
-  begin
-    update stores s set auto_pause_reason = due_auto_pause(s) where id = any (changing);
-  end;
+  changing := array(
+    select candidate from auto_pause_candidates() candidate
+    where (select auto_pause_reason is distinct from due_auto_pause(s) from stores s where s.id = candidate)
+  );
+  -- Locked first and decided again afterwards, so that an owner's reopening in between is seen.
+  changing := array(select id from stores where id = any (changing) for no key update skip locked);
+  update stores s set auto_pause_reason = due_auto_pause(s) where id = any (changing);
 end $$;
