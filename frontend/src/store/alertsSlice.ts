@@ -3,6 +3,7 @@ import type { AppStateStatus } from 'react-native';
 import { alertAbilities } from '@/services/alerts/abilities';
 import type { NotificationPermission } from '@/services/alerts/types';
 import { frame } from './frames';
+import { signedOut } from './sessionSlice';
 
 /** What this device can do right now. None of it outlives the process. */
 export interface AlertsState {
@@ -50,9 +51,13 @@ export const alertsSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(frame('alert.test'), (state) => {
-      state.testsHeard += 1;
-    }),
+    builder
+      .addCase(frame('alert.test'), (state) => {
+        state.testsHeard += 1;
+      })
+      .addCase(signedOut, (state) => {
+        state.silence = null;
+      }),
 });
 
 export const { appStateChanged, deviceChecked, soundUnlocked, silenceChanged } =

@@ -20,7 +20,6 @@ function freshPhone() {
     service: null as any,
     awake: false,
     audioMode: null as any,
-    players: [] as any[],
     /** Every sound ever started. */
     played: [] as string[],
     /** The notification whose tap launched the app. */
@@ -30,7 +29,8 @@ function freshPhone() {
   };
 }
 
-export const phone = freshPhone();
+/** The players outlive a test, as the app's store does. */
+export const phone = { ...freshPhone(), players: [] as any[] };
 export const resetPhone = () => void Object.assign(phone, freshPhone());
 export const isRinging = () =>
   phone.players.some((player) => player.playing && player.loop);
