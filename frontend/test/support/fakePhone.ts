@@ -11,26 +11,26 @@ function freshPhone() {
     /** Makes a player accept `play()` and stay quiet. */
     speakerBroken: false,
     refusesNotifications: false,
-    channels: new Map<string, any>(),
+    channels: new Map(),
     /** In the notification centre now, by id. */
-    shown: new Map<string, any>(),
+    shown: new Map(),
     /** Every notification ever posted. */
-    posted: [] as any[],
-    scheduled: new Map<string, any>(),
-    service: null as any,
+    posted: [],
+    scheduled: new Map(),
+    service: null,
     awake: false,
-    audioMode: null as any,
+    audioMode: null,
     /** Every sound ever started. */
     played: [] as string[],
     /** The notification whose tap launched the app. */
-    launchedBy: null as any,
-    handler: null as any,
+    launchedBy: null,
+    handler: null,
     tap: (_id: string) => {},
   };
 }
 
 /** The players outlive a test, as the app's store does. */
-export const phone = { ...freshPhone(), players: [] as any[] };
+export const phone = { ...freshPhone(), players: [] };
 export const resetPhone = () => void Object.assign(phone, freshPhone());
 export const isRinging = () =>
   phone.players.some((player) => player.playing && player.loop);

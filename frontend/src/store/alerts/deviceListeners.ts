@@ -35,28 +35,28 @@ let appStateWatch: NativeEventSubscription | undefined;
 export function listenToDevice(listen: Listen): void {
   listen({
     matcher: isAnyOf(appStarted, languageChosen),
-    effect: (_, { getState }) =>
+    effect: (_, app) =>
       systemNotifications
-        .prepare(selectWording(getState()).channels)
+        .prepare(selectWording(app.getState()).channels)
         .catch(reportCrash),
   });
 
   listen({
     actionCreator: appStarted,
-    effect(_, { dispatch, getState }) {
+    effect(_, app) {
       pushGateway.start();
-      live.canAlert = () => selectCanAlert(getState());
+      live.canAlert = () => selectCanAlert(app.getState());
       appStateWatch?.remove();
       appStateWatch = AppState.addEventListener('change', (next) =>
-        dispatch(appStateChanged(next)),
+        app.dispatch(appStateChanged(next)),
       );
-      dispatch(appStateChanged(AppState.currentState));
+      app.dispatch(appStateChanged(AppState.currentState));
     },
   });
 
   listen({
     predicate: (action) => appStateChanged.match(action) || serverHeard(action),
-    effect: (_, { dispatch }) => dispatch(checkDevice()),
+    effect: (_, app) => app.dispatch(checkDevice()),
   });
 
   listen({
@@ -68,8 +68,8 @@ export function listenToDevice(listen: Listen): void {
   let registeredId: string | undefined;
   listen({
     predicate: () => true,
-    async effect(_, { dispatch, getState }) {
-      const state = getState();
+    async effect(_, app) {
+      const state = app.getState();
       const id = selectIsVendor(state) ? selectProfile(state)?.id : undefined;
       const { appState, permission } = state.alerts;
       const mayAsk =
@@ -78,7 +78,7 @@ export function listenToDevice(listen: Listen): void {
       if (id === registeredId || (id && !(appState === 'active' && mayAsk)))
         return;
       registeredId = id;
-      if (id) await dispatch(registerDevice());
+      if (id) await app.dispatch(registerDevice());
     },
   });
 }
@@ -97,8 +97,8 @@ export function listenForDuty(listen: Listen): void {
   listen({
     // Until the permission is known, the duty would cancel the warnings of the last launch.
     predicate: (_, state) => state.alerts.permission !== null,
-    effect(action, { getState }) {
-      const duty = selectDuty(getState());
+    effect(action, app) {
+      const duty = selectDuty(app.getState());
       const signature = JSON.stringify(duty);
       if (signature !== applied) inTurn(() => standby.apply(duty, serverNow()));
       applied = signature;
@@ -111,7 +111,6 @@ export function listenForCrashReports(listen: Listen): void {
   startCrashReports();
   listen({
     predicate: changed((state) => selectProfile(state)?.id),
-    effect: (_, { getState }) =>
-      setCrashUser(selectProfile(getState())?.id ?? null),
+    effect: (_, app) => setCrashUser(selectProfile(app.getState())?.id ?? null),
   });
 }

@@ -45,11 +45,11 @@ export function listenForNotices(listen: Listen, speaker: Speaker): void {
 
   listen({
     predicate: changed(selectNoticeIds),
-    effect(_, { getState, getOriginalState }) {
-      const state = getState();
+    effect(_, app) {
+      const state = app.getState();
       if (!isFollowing(state)) return;
       const [before, now] = [
-        selectNoticeIds(getOriginalState()),
+        selectNoticeIds(app.getOriginalState()),
         selectNoticeIds(state),
       ];
       for (const id of now.filter((id) => !before.includes(id))) {
@@ -64,11 +64,11 @@ export function listenForNotices(listen: Listen, speaker: Speaker): void {
 
   listen({
     predicate: changed((state) => state.stores.byId),
-    effect(_, { getState, getOriginalState }) {
-      const state = getState();
+    effect(_, app) {
+      const state = app.getState();
       if (!isFollowing(state)) return;
       for (const store of selectStores(state)) {
-        const before = selectStore(getOriginalState(), store.id);
+        const before = selectStore(app.getOriginalState(), store.id);
         const reason = store.auto_pause_reason;
         if (reason && before?.auto_pause_reason === null) {
           alertVendor(
@@ -88,8 +88,8 @@ export function listenForNotices(listen: Listen, speaker: Speaker): void {
 
   listen({
     actionCreator: storeReminded,
-    effect({ payload }, { getState }) {
-      const state = getState();
+    effect({ payload }, app) {
+      const state = app.getState();
       const store = selectStore(state, payload.store_id);
       if (store && isFollowing(state))
         alertVendor(stillPausedNotice(store, selectWording(state)), state);
@@ -98,18 +98,18 @@ export function listenForNotices(listen: Listen, speaker: Speaker): void {
 
   listen({
     actionCreator: frame('alert.test'),
-    effect(_, { getState }) {
-      const state = getState();
+    effect(_, app) {
+      const state = app.getState();
       announce(testNotice(selectWording(state)), state, selectCanNotify(state));
     },
   });
 
   listen({
     actionCreator: signedOut,
-    effect({ payload }, { getState, getOriginalState }) {
-      const state = getState();
+    effect({ payload }, app) {
+      const state = app.getState();
       // Whatever `notif_orders` says: this is the last thing that the device will ever announce.
-      if (payload.forced && selectIsVendor(getOriginalState())) {
+      if (payload.forced && selectIsVendor(app.getOriginalState())) {
         announce(signedOutNotice(selectWording(state)), state, true);
       }
       return pushGateway.withdrawWhere((id) => id !== SIGNED_OUT_ID);

@@ -20,16 +20,16 @@ function listenForOrders(listen: Listen, speaker: Speaker): void {
   listen({ actionCreator: soundUnlocked, effect: () => speaker.unlock() });
   listen({
     predicate: changed(selectIsVendor),
-    effect(_, { getState }) {
-      if (selectIsVendor(getState())) speaker.load();
+    effect(_, app) {
+      if (selectIsVendor(app.getState())) speaker.load();
     },
   });
 
   listen({
     predicate: (_, state) => state.alerts.appState !== null,
-    effect(action, { getState }) {
+    effect(action, app) {
       if (serverHeard(action)) alarm.retry();
-      alarm.follow(getState());
+      alarm.follow(app.getState());
     },
   });
 
@@ -42,11 +42,11 @@ function listenForOrders(listen: Listen, speaker: Speaker): void {
 function listenForSilence(listen: Listen): void {
   listen({
     actionCreator: silenceChanged,
-    async effect({ payload }, { cancelActiveListeners, delay, dispatch }) {
-      cancelActiveListeners();
+    async effect({ payload }, app) {
+      app.cancelActiveListeners();
       if (!payload) return;
-      await delay(SILENCE_MS);
-      dispatch(silenceChanged(null));
+      await app.delay(SILENCE_MS);
+      app.dispatch(silenceChanged(null));
     },
   });
 
@@ -54,7 +54,7 @@ function listenForSilence(listen: Listen): void {
   listen({
     predicate: (action, { alerts }) =>
       serverHeard(action) && Date.now() >= (alerts.silence?.until ?? Infinity),
-    effect: (_, { dispatch }) => void dispatch(silenceChanged(null)),
+    effect: (_, app) => void app.dispatch(silenceChanged(null)),
   });
 }
 
