@@ -1,9 +1,13 @@
 import type { AuditEntry } from '@food-delivery/domain';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Block } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { PagedList } from '@/components/ui/PagedList';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useIslandTime } from '@/hooks/useIslandTime';
 import { pagesOf } from '@/hooks/pagesOf';
 import { useText } from '@/hooks/useText';
@@ -14,8 +18,6 @@ type AuditLogProps = { above: ReactNode };
 
 export function AuditLog({ above }: AuditLogProps) {
   const words = useText().accounts.audit;
-  const actions: Partial<Record<string, string>> = words.actions;
-  const time = useIslandTime();
   const log = useAuditLogInfiniteQuery();
 
   return (
@@ -40,16 +42,47 @@ export function AuditLog({ above }: AuditLogProps) {
         title: words.empty,
         message: words.emptyMessage,
       }}
-      renderItem={(entry) => (
-        <Block>
+      renderItem={(entry) => <AuditRow entry={entry} />}
+    />
+  );
+}
+
+/** The page of the record that was changed, by the first word of the action. */
+const PAGES: Partial<Record<string, string>> = {
+  store: '/admin/vendors',
+  order: '/admin/orders',
+  dispute: '/admin/disputes',
+};
+
+type AuditRowProps = { entry: AuditEntry };
+
+function AuditRow({ entry }: AuditRowProps) {
+  const actions: Partial<Record<string, string>> =
+    useText().accounts.audit.actions;
+  const time = useIslandTime();
+  const page = PAGES[entry.action.split('.')[0] ?? ''];
+  const row = (
+    <Block>
+      <Row>
+        <Column grow gap="xs">
           <Text variant="strong">{actions[entry.action] ?? entry.action}</Text>
           {entry.detail ? <Text>{entry.detail}</Text> : null}
           <Text variant="small">
             {entry.admin_name} · {time.dateTime(entry.created_at)}
           </Text>
-        </Block>
-      )}
-    />
+        </Column>
+        {page && <Icon name="chevron-right" />}
+      </Row>
+    </Block>
+  );
+  if (!page) return row;
+  return (
+    <Touchable
+      role="link"
+      onPress={() => router.push(`${page}/${entry.target_id}`)}
+    >
+      {row}
+    </Touchable>
   );
 }
 

@@ -3,6 +3,7 @@ import { PermissionBanner } from '@/components/alerts/PermissionBanner';
 import { Card } from '@/components/ui/Card';
 import { InlineError } from '@/components/ui/InlineError';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useAppState';
 import { useText } from '@/hooks/useText';
@@ -22,13 +23,17 @@ export function NotificationsCard({ profile }: NotificationsCardProps) {
   return (
     <Card title={words.notifications}>
       <PermissionBanner />
-      <SwitchRow
-        label={words.orders}
-        hint={vendor ? words.ordersHint : words.ordersAdminHint}
-        value={vendor && profile.notif_orders}
-        disabled={save.busy || !vendor}
-        onChange={(notif_orders) => save.run({ notif_orders })}
-      />
+      {vendor ? (
+        <SwitchRow
+          label={words.orders}
+          hint={words.ordersHint}
+          value={profile.notif_orders}
+          disabled={save.busy}
+          onChange={(notif_orders) => save.run({ notif_orders })}
+        />
+      ) : (
+        <Text variant="small">{words.ordersAdminHint}</Text>
+      )}
       <SwitchRow
         label={words.chat}
         hint={words.chatHint}

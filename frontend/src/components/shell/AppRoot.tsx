@@ -4,8 +4,7 @@ import { useFonts } from 'expo-font';
 import { Slot } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { LoadingState } from '@/components/ui/States';
@@ -25,14 +24,14 @@ export function AppRoot() {
   });
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <View style={styles.root}>
       <StatusBar style="dark" />
       <Provider store={store}>
         <PersistGate persistor={persistor}>
           {loaded || failed ? <Pages /> : <LoadingState />}
         </PersistGate>
       </Provider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -40,8 +40,11 @@ export function DrawerPanel({
   const go = ({ path }: Destination): void => {
     onDone();
     if (path === pathname) return;
-    router.dismissTo(home.path);
-    if (path !== home.path) router.push(path);
+    // In one step with closing the drawer, a browser's history would record no new page.
+    setTimeout(() => {
+      router.dismissTo(home.path);
+      if (path !== home.path) router.push(path);
+    });
   };
 
   return (

@@ -4,8 +4,8 @@ import {
   Modal,
   Pressable,
   StyleSheet,
+  View,
 } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { colors } from '@/styles/tokens';
 
 type OverlayProps = { label: string; onClose: () => void; children: ReactNode };
@@ -21,7 +21,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.fill}>
+      <View style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={styles.content}>
           {children}
         </KeyboardAvoidingView>
@@ -32,7 +32,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
           onPress={onClose}
           style={styles.scrim}
         />
-      </GestureHandlerRootView>
+      </View>
     </Modal>
   );
 }
