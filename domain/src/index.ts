@@ -11,6 +11,7 @@ export * from './limits';
 export * from './menu';
 export * from './money';
 export * from './orders';
+export * from './orderTiming';
 export * from './reports';
 export * from './socket';
 export * from './stores';

@@ -1,11 +1,18 @@
 import type { ServerEvents, ServerFrame } from '@food-delivery/domain';
-import { createAction, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  type ActionCreatorWithPayload,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 /** The action for one kind of socket frame, such as `frame('order.created')`. */
-export function frame<Name extends keyof ServerEvents>(event: Name) {
-  return createAction(`socket/${event}`, (payload: ServerEvents[Name]) => ({
-    payload,
-  }));
+export function frame<Name extends keyof ServerEvents>(
+  event: Name,
+): ActionCreatorWithPayload<ServerEvents[Name], `socket/${Name}`> {
+  return createAction(
+    `socket/${event}` as const,
+    (payload: ServerEvents[Name]) => ({ payload }),
+  );
 }
 
 export function toAction({ event, data }: ServerFrame): PayloadAction<unknown> {
