@@ -17,7 +17,7 @@ export function Pulse() {
   return (
     <Animated.View
       testID="pulse"
-      style={[styles.ring, !useReducedMotion() && BEAT]}
+      style={[styles.ring, useReducedMotion() ? {} : BEAT]}
     />
   );
 }
