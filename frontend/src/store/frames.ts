@@ -8,7 +8,7 @@ import {
 /** The action for one kind of socket frame, such as `frame('order.created')`. */
 export function frame<Name extends keyof ServerEvents>(
   event: Name,
-): ActionCreatorWithPayload<ServerEvents[Name], `socket/${Name}`> {
+): NoInfer<ActionCreatorWithPayload<ServerEvents[Name], `socket/${Name}`>> {
   return createAction(
     `socket/${event}` as const,
     (payload: ServerEvents[Name]) => ({ payload }),

@@ -1,33 +1,30 @@
-import { StyleSheet } from 'react-native';
-import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { Animated } from 'react-native';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { colors, radius } from '@/styles/tokens';
-
-/** Runs off the JavaScript thread, so a board full of new orders stays quick. */
-const BEAT: CSSAnimationProperties = {
-  animationName: { from: { opacity: 1 }, to: { opacity: 0.1 } },
-  animationDuration: 700,
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-  animationTimingFunction: 'ease-in-out',
-};
+import { PULSE_MS, ringStyles } from './pulseRing';
 
 /** The ring around a waiting order. With reduced motion it stays lit. */
 export function Pulse() {
+  const still = useReducedMotion();
+  const [phase] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    if (still) return;
+    const beat = Animated.loop(
+      Animated.timing(phase, {
+        toValue: 1,
+        duration: PULSE_MS,
+        useNativeDriver: true,
+        isInteraction: false,
+      }),
+    );
+    beat.start();
+    return () => beat.reset();
+  }, [phase, still]);
+  const opacity = phase.interpolate({
+    inputRange: [0, 0.5, 1],
+    outputRange: [1, 0.1, 1],
+  });
   return (
-    <Animated.View
-      testID="pulse"
-      style={[styles.ring, useReducedMotion() ? {} : BEAT]}
-    />
+    <Animated.View testID="pulse" style={[ringStyles.ring, { opacity }]} />
   );
 }
-
-const styles = StyleSheet.create({
-  ring: {
-    ...StyleSheet.absoluteFillObject,
-    borderRadius: radius.card - 1,
-    borderWidth: 3,
-    borderColor: colors.primary,
-    pointerEvents: 'none',
-  },
-});
