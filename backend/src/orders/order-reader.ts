@@ -19,7 +19,6 @@ export class OrderReader {
 
   async one(owner: Uuid | null, id: Uuid): Promise<JsonText> {
     const { rows } = await this.sql.query<{ document: JsonText }>({
-      name: 'read_order',
       text: 'select document from order_documents where id = $2 and ($1::uuid is null or owner_id = $1)',
       values: [owner, id],
     });
