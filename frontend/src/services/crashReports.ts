@@ -14,8 +14,8 @@ async function withCrashlytics(report: Report): Promise<void> {
   // Without Firebase's project file the native module is not in the build, and importing it would throw.
   if (!built?.[Platform.OS]) return;
   try {
-    // eslint-disable-next-line @typescript-eslint/no-require-imports
     const firebase =
+      // eslint-disable-next-line @typescript-eslint/no-require-imports
       require('@react-native-firebase/crashlytics') as typeof Firebase;
     await report(firebase, firebase.getCrashlytics());
   } catch {
