@@ -31,8 +31,8 @@ function launch(words: string[], settings: Record<string, string> = {}) {
   return { child, printed, ended };
 }
 
-async function serve() {
-  const server = launch([], { LOG_LEVEL: 'debug' });
+async function serve(settings = {}) {
+  const server = launch([], { LOG_LEVEL: 'debug', ...settings });
   const url = await eventually(
     () => /running at (\S+)/.exec(server.printed.out)![1]!,
     100_000,
@@ -215,6 +215,31 @@ it('recovers from a kill with its sign-ins, and stops cleanly on SIGTERM', async
   server.child.kill('SIGTERM');
   expect(await server.ended).toMatchObject({ code: 0, errors: '' });
   await socket.closed;
+});
+
+it('never reports success on a full disk, stops, and keeps what it had acknowledged', async () => {
+  const FULL_DISK_FLAG = join(home, 'disk is full');
+  server = await serve({
+    NODE_OPTIONS: `--require ${JSON.stringify(require.resolve('./full-disk.js'))}`,
+    FULL_DISK_FLAG,
+  });
+  const { body } = await signIn(password).expect(200);
+  const admin = () => server.as({ Authorization: `Bearer ${body.token}` });
+  await admin().patch('/profile', { full_name: 'Kept' }).expect(200);
+
+  writeFileSync(FULL_DISK_FLAG, '');
+  await expect(
+    admin().patch('/profile', { full_name: 'Refused' }).expect(200),
+  ).rejects.toThrow();
+  expect(await server.ended).toMatchObject({
+    code: 1,
+    errors: expect.stringMatching(/^The embedded database has stopped .*\n$/),
+  });
+
+  server = await serve();
+  expect((await admin().get('/profile')).body.full_name).toBe('Kept');
+  server.child.kill('SIGINT');
+  expect((await server.ended).code).toBe(0);
 });
 
 it('backs up with no server running, to a path from the current folder', async () => {
