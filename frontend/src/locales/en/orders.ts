@@ -59,7 +59,7 @@ export const orders = {
   },
   notice: {
     title: (number: number, by: string) => `#${number} was cancelled ${by}`,
-    stop: 'Stop preparing it.',
+    stop: 'Stop preparing it',
     expired: 'Nobody answered it in time.',
     view: 'View',
     dismissAll: (count: number) => `Dismiss all ${count}`,

@@ -64,7 +64,7 @@ export const orders: typeof english = {
   },
   notice: {
     title: (number, by) => `#${number} fue cancelado ${by}`,
-    stop: 'Deja de prepararlo.',
+    stop: 'Deja de prepararlo',
     expired: 'Nadie lo respondió a tiempo.',
     view: 'Ver',
     dismissAll: (count) => `Descartar los ${count}`,

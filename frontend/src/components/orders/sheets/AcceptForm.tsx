@@ -19,7 +19,7 @@ import { CustomerNote } from '../OrderLines';
 import { OrderSummary } from '../OrderCard';
 import type { OrderFormProps } from './OrderSheets';
 
-const PRESET_MINUTES = [10, 15, 20, 30, 45];
+const PRESET_MINUTES = [10, 15, 20, 30];
 const MINUTE_MS = 60_000;
 
 export function AcceptForm({ order, send }: OrderFormProps) {
