@@ -7,13 +7,14 @@ export function listenForStores(listen: Listen): void {
   const { islandPauses } = hoursApi.endpoints;
   listen({
     actionCreator: frame('store.status'),
-    effect: ({ payload: store }, { dispatch, getState }) => {
-      const known = islandPauses.select()(getState()).data;
+    effect: (action, app) => {
+      const store = action.payload;
+      const known = islandPauses.select()(app.getState()).data;
       if (!known || store.admin_pause_scope === 'store') return;
       const reason =
         known.find(({ island }) => island === store.island)?.reason ?? null;
       if (reason !== store.admin_pause_reason) {
-        void dispatch(
+        void app.dispatch(
           islandPauses.initiate(undefined, {
             forceRefetch: true,
             subscribe: false,
