@@ -42,8 +42,9 @@ export function DrawerPanel({
     if (path === pathname) return;
     // In one step with closing the drawer, a browser's history would record no new page.
     setTimeout(() => {
-      router.dismissTo(home.path);
-      if (path !== home.path) router.push(path);
+      // One action, or a second would go ahead while the first waits on "Discard your changes?".
+      if (pathname === home.path) router.push(path);
+      else router.dismissTo(path);
     });
   };
 
