@@ -110,3 +110,31 @@ test('the kitchen ticket is printed from a page of its own', async ({
     `#${order.number}`,
   );
 });
+
+test('an admin sees a late order flagged, and cancels it with a reason', async ({
+  page,
+  api,
+}) => {
+  const admin = await api.admin();
+  const store = await api.store(await api.vendor());
+  const order = await api.order(store);
+  await api.sql(
+    `update orders set placed_at = placed_at - interval '11 minutes' where id = $1`,
+    [order.id],
+  );
+  await signIn(page, admin);
+
+  const card = page.getByTestId(`order-card-${order.number}`);
+  await expect(card.getByText('Not answered')).toBeVisible();
+  await card.click();
+  await expect(
+    page.getByRole('button', { name: /Call the store/ }),
+  ).toBeEnabled();
+  await button(page, 'Cancel order').click();
+  await page.getByRole('radio', { name: 'Store not responding' }).click();
+  await button(page, 'Cancel this order').click();
+  await expect(page.getByText('Cancelled by an administrator')).toBeVisible();
+  expect((await admin.get(`/orders/${order.id}`)).body.cancel_reason).toBe(
+    'Store not responding',
+  );
+});

@@ -74,7 +74,7 @@ export const ordersSlice = createSlice({
         frame('order.updated'),
         frame('order.reminder'),
       ),
-      (state, { payload }) => keepNewest(state, payload as Order),
+      (state, { payload }) => keepNewest(state, payload),
     ),
   selectors: {
     selectOrders: selectAll,

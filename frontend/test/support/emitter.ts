@@ -9,14 +9,14 @@ class FakeSocket {
   /** Carries nothing either way, and never closes. */
   stalled = false;
   pulse?: ReturnType<typeof setInterval>;
-  private listeners: [string, (event: any) => void][] = [];
+  private listeners: [string, (event: unknown) => void][] = [];
 
   constructor(
     readonly url: string,
     private readonly hear: (frame: ClientFrame) => void,
   ) {}
 
-  addEventListener(type: string, listener: (event: any) => void) {
+  addEventListener(type: string, listener: (event: unknown) => void) {
     this.listeners.push([type, listener]);
   }
 
@@ -70,7 +70,7 @@ export class Emitter {
   }
 
   /** The data of each such frame that the app has sent. */
-  sent(event: ClientFrame['event']): any[] {
+  sent(event: ClientFrame['event']) {
     return this.log.filter((f) => f.event === event).map(({ data }) => data);
   }
 

@@ -5,9 +5,9 @@ export interface Call {
   path: string;
   /** The route's `:names`. */
   params: Record<string, string>;
-  query: Record<string, any>;
-  body: any;
-  headers: Record<string, any>;
+  query: Record<string, string>;
+  body: ReturnType<typeof JSON.parse>;
+  headers: Record<string, string>;
 }
 
 class Refusal {
