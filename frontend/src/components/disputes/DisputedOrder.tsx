@@ -1,21 +1,17 @@
 import type { Uuid } from '@food-delivery/domain';
-import { router } from 'expo-router';
-import { Button } from '@/components/ui/Button';
+import { OrderOverview } from '@/components/orders/OrderOverview';
 import { Card } from '@/components/ui/Card';
-import { useText } from '@/hooks/useText';
+import { LoadState } from '@/components/ui/States';
+import { useOrder } from '@/hooks/useOrder';
 
 type DisputedOrderProps = { orderId: Uuid };
 
 export function DisputedOrder({ orderId }: DisputedOrderProps) {
-  const { chat } = useText();
+  const { order, error, retry } = useOrder(orderId);
+  if (order) return <OrderOverview order={order} flagged={false} />;
   return (
     <Card>
-      <Button
-        variant="secondary"
-        icon="receipt"
-        label={chat.viewOrder}
-        onPress={() => router.push(`/admin/orders/${orderId}`)}
-      />
+      <LoadState error={error} onRetry={retry} />
     </Card>
   );
 }
