@@ -1,0 +1,8 @@
+// Builds whatever is stale, then becomes the server's command line, so that signals reach it.
+import { buildServer, buildWebApp } from './lib/build.mjs';
+
+const [command] = process.argv.slice(2);
+
+await buildServer();
+if (command === undefined || command === 'demo') await buildWebApp();
+await import('../backend/dist/main.js');
