@@ -90,3 +90,12 @@ test('an admin adds an admin, and the audit log shows it in island time', async 
     screen.getByText('Sample Admin · Jan 15, 2027, 1:00 PM'),
   ).toBeOnTheScreen();
 });
+
+test('keeping an unsaved edit also holds back the drawer’s link', async () => {
+  const app = await renderApp('/vendor/profile');
+  fill('Name', 'Half typ');
+  await press('Open navigation');
+  await press('Earnings', 'link');
+  await press('Keep editing');
+  expect(app.getPathname()).toBe('/vendor/profile');
+});

@@ -4,6 +4,7 @@ import {
   authenticateAsync,
   getEnrolledLevelAsync,
   SecurityLevel,
+  type LocalAuthenticationError,
 } from 'expo-local-authentication';
 import { createAppStore } from '@/store/createStore';
 import {
@@ -20,9 +21,9 @@ import {
 import { fill, press } from '../support/forms';
 
 const prompt = jest.mocked(authenticateAsync);
-const answerPrompts = (error?: string) =>
+const answerPrompts = (error?: LocalAuthenticationError) =>
   prompt.mockResolvedValue(
-    (error ? { success: false, error } : { success: true }) as any,
+    error ? { success: false, error } : { success: true },
   );
 const gate = () => screen.queryByText('Confirm it’s you');
 const storeName = () =>
