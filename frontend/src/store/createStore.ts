@@ -13,6 +13,7 @@ import { listenForChat } from './listeners/chat';
 import { listenForDisputes } from './listeners/disputes';
 import { listenForMenu } from './listeners/menu';
 import { listenForQueries } from './listeners/queries';
+import { listenForReports } from './listeners/reports';
 import { listenForStores } from './listeners/stores';
 import { api } from './queries/base';
 import { createReducer } from './reducer';
@@ -27,6 +28,7 @@ const LISTENERS = [
   listenForChat,
   listenForDisputes,
   listenForMenu,
+  listenForReports,
   listenForStores,
 ];
 

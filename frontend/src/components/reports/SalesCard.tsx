@@ -68,6 +68,7 @@ export function SalesCard({ days }: SalesCardProps) {
       </Row>
       <Suspense fallback={<LoadingState />}>
         <SalesChart
+          label={text.earnings.salesBy[span]}
           bars={bars}
           chosen={index}
           onChoose={choose}

@@ -12,6 +12,7 @@ const WIDEST_BAR = 64;
 const LABEL_WIDTH = 64;
 
 export type SalesChartProps = {
+  label: string;
   bars: SalesBar[];
   chosen: number;
   onChoose: (index: number) => void;
@@ -20,6 +21,7 @@ export type SalesChartProps = {
 
 /** A picture only: the card above it reads out each bar. */
 export function SalesChart({
+  label,
   bars,
   chosen,
   onChoose,
@@ -29,12 +31,16 @@ export function SalesChart({
   const plotWidth = width - AXIS_WIDTH;
   const slot = plotWidth / bars.length;
   const barWidth = Math.min(WIDEST_BAR, slot * 0.7);
+  const gap = slot - barWidth;
+  // The library applies `initialSpacing` twice, so an empty bar centres the others in their slots.
+  const leadIn = { value: 0, barWidth: gap / 4, spacing: gap / 4 };
   const step = axisStep(Math.max(...bars.map(({ cents }) => cents)), SECTIONS);
   const labelEvery = Math.ceil(LABEL_WIDTH / slot);
 
   return (
     <View
-      aria-hidden
+      role="figure"
+      aria-label={label}
       testID="sales-chart"
       style={styles.chart}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
@@ -42,21 +48,24 @@ export function SalesChart({
       {plotWidth > 0 && (
         <>
           <BarChart
-            data={bars.map(({ cents }, index) => ({
-              value: cents / 100,
-              frontColor: index === chosen ? colors.primary : colors.outline,
-            }))}
+            data={[
+              leadIn,
+              ...bars.map(({ cents }, index) => ({
+                value: cents / 100,
+                frontColor: index === chosen ? colors.primary : colors.outline,
+              })),
+            ]}
             height={HEIGHT}
             width={plotWidth}
             barWidth={barWidth}
-            spacing={slot - barWidth}
-            initialSpacing={(slot - barWidth) / 2}
+            spacing={gap}
+            initialSpacing={0}
             endSpacing={0}
             barBorderTopLeftRadius={4}
             barBorderTopRightRadius={4}
             noOfSections={SECTIONS}
             maxValue={step * SECTIONS}
-            formatYLabel={(label) => axisLabel(Number(label))}
+            formatYLabel={(dollars) => axisLabel(Number(dollars))}
             yAxisLabelWidth={AXIS_WIDTH}
             yAxisTextStyle={styles.label}
             yAxisThickness={0}
