@@ -7,11 +7,11 @@ export function listenForMenu(listen: Listen): void {
   const { menu } = menuApi.endpoints;
   listen({
     actionCreator: frame('menu.updated'),
-    effect: async ({ payload: { store_id } }, { dispatch, getState }) => {
+    effect: async ({ payload: { store_id } }, store) => {
       // A call already under way may have been answered before this change.
-      await dispatch(menuApi.util.getRunningQueryThunk('menu', store_id));
-      if (menu.select(store_id)(getState()).isUninitialized) return;
-      await dispatch(
+      await store.dispatch(menuApi.util.getRunningQueryThunk('menu', store_id));
+      if (menu.select(store_id)(store.getState()).isUninitialized) return;
+      await store.dispatch(
         menu.initiate(store_id, { forceRefetch: true, subscribe: false }),
       );
     },
