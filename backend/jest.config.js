@@ -28,6 +28,8 @@ module.exports = {
     ],
   },
   moduleNameMapper: {
+    // test/support drives the source here, and the built server in the browser tests.
+    '^#server/(.*)$': '<rootDir>/src/$1',
     '^@food-delivery/domain$': '<rootDir>/../domain/src',
     '^node-pg-migrate$': '<rootDir>/test/support/node-pg-migrate.js',
   },

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { installPackages } from './install.mjs';
-import { ROOT, runTool } from './shell.mjs';
+import { ROOT, run, runTool } from './shell.mjs';
 import { filesUnder, whenStale } from './stale.mjs';
 
 const SHARED_INPUTS = [
@@ -71,6 +71,7 @@ export async function buildWebApp() {
     'assets',
     'public',
     'plugins',
+    'scripts',
     'index.ts',
     'app.config.ts',
     'babel.config.js',
@@ -91,6 +92,11 @@ export async function buildWebApp() {
         cwd: 'frontend',
         quiet: true,
       });
+      run(
+        process.execPath,
+        ['frontend/scripts/stamp-worker.mjs', 'frontend/dist'],
+        { quiet: true },
+      );
       await precompress(path.join(ROOT, 'frontend/dist'));
     },
   );

@@ -12,10 +12,10 @@ import {
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Client } from 'pg';
-import { embeddedFolder } from '../../src/database/embedded/embedded-database';
-import { MIGRATIONS_DIR } from '../../src/database/migrate';
-import { openDatabase } from '../../src/database/open-database';
-import { Settings } from '../../src/settings/settings';
+import { embeddedFolder } from '#server/database/embedded/embedded-database';
+import { MIGRATIONS_DIR } from '#server/database/migrate';
+import { openDatabase } from '#server/database/open-database';
+import { Settings } from '#server/settings/settings';
 
 const SERVER_URL = process.env.TEST_DATABASE_URL;
 const CACHE = join(__dirname, '../../.cache');

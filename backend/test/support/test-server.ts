@@ -1,8 +1,8 @@
-import { Secrets } from '../../src/access/secrets';
-import { SqlPool } from '../../src/database/sql-pool';
-import { Sweeper } from '../../src/database/sweeper';
-import { startServer, type RunningServer } from '../../src/server';
-import type { Environment } from '../../src/settings/settings';
+import { Secrets } from '#server/access/secrets';
+import { SqlPool } from '#server/database/sql-pool';
+import { Sweeper } from '#server/database/sweeper';
+import { startServer, type RunningServer } from '#server/server';
+import type { Environment } from '#server/settings/settings';
 import { httpClient } from './http-client';
 import { TestSocket } from './test-socket';
 
