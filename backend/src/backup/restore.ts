@@ -19,6 +19,7 @@ import {
 } from './archive';
 import { appliedMigrations, listTables } from './catalog';
 import { loadTables } from './load-tables';
+import { upgradeBackup } from './upgrade';
 
 async function unpack(file: string, staging: string): Promise<Manifest> {
   let manifest: Manifest;
@@ -59,17 +60,6 @@ async function unpack(file: string, staging: string): Promise<Manifest> {
   return manifest;
 }
 
-async function assertSameVersion(
-  client: ClientBase,
-  { migrations }: Manifest,
-): Promise<void> {
-  const applied = await appliedMigrations(client);
-  if (applied.toSorted().join() === migrations.toSorted().join()) return;
-  throw new OperatorError(
-    'That backup was made by another version of the server: restore it with that version, then upgrade.',
-  );
-}
-
 /** A first start leaves one admin behind, which is nothing to lose. */
 async function assertUnused(client: ClientBase): Promise<void> {
   const { rowCount } = await client.query(
@@ -103,9 +93,12 @@ export function restore(
   { replace }: { replace: boolean },
 ): Promise<string> {
   return inStagingFolder(settings.dataDir, async (staging) => {
-    const manifest = await unpack(file, staging);
+    const manifest = await upgradeBackup(
+      await unpack(file, staging),
+      staging,
+      await database.withConnection(appliedMigrations),
+    );
     await database.withConnection(async (client) => {
-      await assertSameVersion(client, manifest);
       const tables = await listTables(client);
       await inTransaction(client, async () => {
         await lockAll(

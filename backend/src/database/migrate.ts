@@ -7,8 +7,11 @@ export const MIGRATIONS_TABLE = 'migrations';
 
 const quiet = (): void => undefined;
 
-/** Applies what is missing in one transaction. Processes that start together take turns. */
-export async function migrate(database: Database): Promise<void> {
+/** Applies what is missing, up to `count` files, in one transaction. Processes that start together take turns. */
+export async function migrate(
+  database: Database,
+  count = Infinity,
+): Promise<void> {
   const { runner } = await import('node-pg-migrate');
   try {
     await database.withConnection((dbClient) =>
@@ -17,6 +20,7 @@ export async function migrate(database: Database): Promise<void> {
         dir: MIGRATIONS_DIR,
         migrationsTable: MIGRATIONS_TABLE,
         direction: 'up',
+        count,
         singleTransaction: true,
         advisoryLockMode: 'wait',
         logger: { info: quiet, warn: quiet, error: quiet },

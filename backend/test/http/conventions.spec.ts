@@ -46,12 +46,10 @@ it('names the missing fields of an empty body', async () => {
 it.each(['/nothing', '', '/'])(
   'answers the unknown route /api%s in the error shape',
   (path) =>
-    api.nobody
-      .get(path)
-      .expect(404, {
-        code: 'not_found',
-        message: 'That address was not found.',
-      }),
+    api.nobody.get(path).expect(404, {
+      code: 'not_found',
+      message: 'That address was not found.',
+    }),
 );
 
 it('answers a path that cannot be decoded with 400', async () => {

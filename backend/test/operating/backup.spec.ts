@@ -1,4 +1,10 @@
-import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { create, extract } from 'tar';
 import { Sweeper } from '../../src/database/sweeper';
@@ -126,7 +132,7 @@ it('writes a file that only its owner can read, and never overwrites one', async
   );
 });
 
-it('refuses what is not a whole backup of this version, and changes nothing', async () => {
+it('refuses what is not a whole backup that this version can read, and changes nothing', async () => {
   const before = await everyTable(target);
   writeFileSync(join(folder, 'text'), 'not a backup');
   writeFileSync(
@@ -139,8 +145,8 @@ it('refuses what is not a whole backup of this version, and changes nothing', as
     [join(folder, 'cut'), /cannot be read as a backup|damaged/],
     [await withManifest('future', { format: 2 }), /has format 2/],
     [
-      await withManifest('older', { migrations: ['0001_common'] }),
-      /another version/,
+      await withManifest('newer', { migrations: ['9999_future'] }),
+      /newer version/,
     ],
     [
       await withManifest('outside', { photos: ['../manifest.json'] }),
@@ -191,4 +197,24 @@ it('replaces data in use only when asked to, and then signs devices out', async 
   expect(await everyTable(target)).toEqual({ ...original, sign_ins: [] });
   await eventually(() => target.as(vendor).get('/profile').expect(401));
   expect((await target.order(store)).number).toBe(1003);
+});
+
+it('restores a backup from before the later migrations, through them', async () => {
+  const later = ['chat_threads', 'messages', 'disputes', 'announcements'];
+  const older = await altered('older', (unpacked) => {
+    const path = join(unpacked, 'manifest.json');
+    const manifest = JSON.parse(readFileSync(path, 'utf8'));
+    manifest.migrations = manifest.migrations.filter((name) => name < '0050');
+    for (const table of later) {
+      delete manifest.tables[table];
+      rmSync(join(unpacked, `tables/${table}.jsonl`));
+    }
+    writeFileSync(path, JSON.stringify(manifest));
+  });
+
+  await operate(target.env, 'restoreOver', older);
+  expect(await everyTable(target)).toEqual({
+    ...original,
+    ...Object.fromEntries(['sign_ins', ...later].map((table) => [table, []])),
+  });
 });
