@@ -45,9 +45,11 @@ export function sounded(page: Page): Promise<string[]> {
 /** What is in the browser's notification centre. */
 export function notifications(page: Page) {
   return page.evaluate(async () => {
-    const shown = await (
-      await navigator.serviceWorker.ready
-    ).getNotifications();
+    const worker = await navigator.serviceWorker.ready;
+    // The app's own lock: a read must not overlap a notification being shown.
+    const shown = await navigator.locks.request('notifications', () =>
+      worker.getNotifications(),
+    );
     return shown.map(({ title, body }) => ({ title, body }));
   });
 }

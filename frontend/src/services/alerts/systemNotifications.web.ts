@@ -16,10 +16,18 @@ function permission(): Promise<NotificationPermission> {
   );
 }
 
+/**
+ * Chrome forgets a notification that is still being shown when the list is read, so that it can be
+ * neither withdrawn nor opened. The two take turns, across tabs too.
+ */
+async function inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
+  return await navigator.locks.request('notifications', step);
+}
+
 async function shown(tag?: string): Promise<Notification[]> {
   if (!supported) return [];
   const worker = await navigator.serviceWorker.getRegistration();
-  return (await worker?.getNotifications({ tag })) ?? [];
+  return worker ? inTurn(() => worker.getNotifications({ tag })) : [];
 }
 
 export const systemNotifications: SystemNotifications = {
@@ -48,7 +56,7 @@ export const systemNotifications: SystemNotifications = {
     };
     // Chrome on Android shows notifications only through a service worker.
     const worker = await navigator.serviceWorker.ready;
-    await worker.showNotification(title, options);
+    await inTurn(() => worker.showNotification(title, options));
   },
 
   async withdraw(id) {
