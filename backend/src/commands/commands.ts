@@ -1,4 +1,5 @@
 import type { Command } from './command';
+import { demoCommand } from './demo.command';
 import {
   addDirectWriterCommand,
   backupCommand,
@@ -11,6 +12,7 @@ import { serveCommand } from './serve.command';
 
 export const COMMANDS = new Map<string, Command>([
   ['serve', serveCommand],
+  ['demo', demoCommand],
   ['partner-key', partnerKeyCommand],
   ['reset-admin-password', resetAdminPasswordCommand],
   ['add-direct-writer', addDirectWriterCommand],
