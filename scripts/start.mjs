@@ -1,4 +1,5 @@
-// Builds whatever is stale, then becomes the server's command line, so that signals reach it.
+// Builds whatever is stale, then becomes the server’s command line. npm starts it with `exec`,
+// because a shell in between would swallow SIGTERM and leave the server running.
 import { buildServer, buildWebApp } from './lib/build.mjs';
 
 const [command] = process.argv.slice(2);
