@@ -8,7 +8,7 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
-import { ApiTags } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
 import { PageQueryDto } from '../input/paging';
@@ -23,6 +23,9 @@ export class AnnouncementsController {
 
   @Get()
   @Access('vendor', 'admin')
+  @ApiOperation({
+    summary: 'List announcements. A vendor sees those sent to vendors',
+  })
   list(
     @CurrentCaller() caller: Caller,
     @Query() query: PageQueryDto,
@@ -32,6 +35,7 @@ export class AnnouncementsController {
 
   @Post()
   @Access('admin')
+  @ApiOperation({ summary: 'Send or schedule an announcement' })
   create(
     @CurrentCaller() admin: Caller,
     @Body() dto: CreateAnnouncementDto,
@@ -42,6 +46,7 @@ export class AnnouncementsController {
   @Delete(':id')
   @Access('admin')
   @HttpCode(204)
+  @ApiOperation({ summary: 'Withdraw a scheduled announcement' })
   withdraw(
     @CurrentCaller() admin: Caller,
     @IdParam() id: string,

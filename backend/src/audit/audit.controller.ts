@@ -1,10 +1,11 @@
 import type { AuditEntry, Page } from '@food-delivery/domain';
 import { Controller, Get, Query } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { AuditService } from './audit.service';
 import { AuditQueryDto } from './dto/audit-query.dto';
 
+@ApiTags('Audit log')
 @Controller('audit-log')
 export class AuditController {
   constructor(private readonly audit: AuditService) {}

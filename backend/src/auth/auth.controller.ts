@@ -1,6 +1,6 @@
 import type { SignInReply, Tokens } from '@food-delivery/domain';
 import { Body, Controller, HttpCode, Ip, Post, Req } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import type { Request } from 'express';
 import { Access } from '../access/access.decorator';
 import { AuthService } from './auth.service';
@@ -8,6 +8,7 @@ import { RefreshTokenDto } from './dto/refresh-token.dto';
 import { SignInDto } from './dto/sign-in.dto';
 import { SignInsService } from './sign-ins.service';
 
+@ApiTags('Accounts')
 @Controller('auth')
 @Access('public')
 export class AuthController {

@@ -16,6 +16,7 @@ import {
   Post,
   Put,
 } from '@nestjs/common';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
 import { notFound } from '../errors/api-error';
@@ -27,6 +28,7 @@ const knownIsland = new ParseEnumPipe(ISLANDS, {
   exceptionFactory: () => notFound('island'),
 });
 
+@ApiTags('Hours and pauses')
 @Controller()
 @Access('admin')
 export class AdminPausesController {
@@ -34,6 +36,7 @@ export class AdminPausesController {
 
   @Post('stores/:id/admin-pause')
   @HttpCode(200)
+  @ApiOperation({ summary: 'Pause a store as an admin' })
   pauseStore(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -43,6 +46,7 @@ export class AdminPausesController {
   }
 
   @Delete('stores/:id/admin-pause')
+  @ApiOperation({ summary: 'Lift an admin’s pause from a store' })
   resumeStore(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -51,11 +55,13 @@ export class AdminPausesController {
   }
 
   @Get('island-pauses')
+  @ApiOperation({ summary: 'List the paused islands' })
   pausedIslands(): Promise<Page<IslandPause>> {
     return this.pauses.pausedIslands();
   }
 
   @Put('island-pauses/:island')
+  @ApiOperation({ summary: 'Pause every store on an island' })
   pauseIsland(
     @CurrentCaller() caller: Caller,
     @Param('island', knownIsland) island: Island,
@@ -66,6 +72,7 @@ export class AdminPausesController {
 
   @Delete('island-pauses/:island')
   @HttpCode(204)
+  @ApiOperation({ summary: 'Lift an island’s pause' })
   resumeIsland(
     @CurrentCaller() caller: Caller,
     @Param('island', knownIsland) island: Island,

@@ -13,6 +13,7 @@ import {
   Put,
   Query,
 } from '@nestjs/common';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
 import { IdParam, ParsedParam } from '../input/params';
@@ -20,6 +21,7 @@ import { DateRunDto, SpecialHoursDto, WeeklyHoursDto } from './dto/hours.dto';
 import { SpecialHoursService } from './special-hours.service';
 import { WeeklyHoursService } from './weekly-hours.service';
 
+@ApiTags('Hours and pauses')
 @Controller('stores/:id')
 export class HoursController {
   constructor(
@@ -29,6 +31,7 @@ export class HoursController {
 
   @Get('hours')
   @Access('vendor', 'admin')
+  @ApiOperation({ summary: 'Read a store’s weekly hours' })
   week(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -38,6 +41,7 @@ export class HoursController {
 
   @Put('hours')
   @Access('vendor')
+  @ApiOperation({ summary: 'Replace a store’s weekly hours' })
   replaceWeek(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -48,6 +52,7 @@ export class HoursController {
 
   @Get('calendar')
   @Access('vendor', 'admin')
+  @ApiOperation({ summary: 'Read a store’s special hours and coming holidays' })
   calendar(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -57,6 +62,7 @@ export class HoursController {
 
   @Put('special-hours/:date')
   @Access('vendor')
+  @ApiOperation({ summary: 'Set one date’s hours. No ranges means closed' })
   setSpecial(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -69,6 +75,7 @@ export class HoursController {
   @Delete('special-hours/:date')
   @Access('vendor')
   @HttpCode(204)
+  @ApiOperation({ summary: 'Return a date to the weekly hours' })
   removeSpecial(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,

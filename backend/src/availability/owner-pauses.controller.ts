@@ -1,5 +1,6 @@
 import type { Page, Store } from '@food-delivery/domain';
 import { Body, Controller, Delete, HttpCode, Post } from '@nestjs/common';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
 import { IdParam } from '../input/params';
@@ -9,6 +10,7 @@ import { OwnerPausesService } from './owner-pauses.service';
 const only = ([store]: Store[]): Store => store!;
 const all = (items: Store[]): Page<Store> => ({ items, next_cursor: null });
 
+@ApiTags('Hours and pauses')
 @Controller('stores')
 @Access('vendor')
 export class OwnerPausesController {
@@ -16,6 +18,7 @@ export class OwnerPausesController {
 
   @Post('pause')
   @HttpCode(200)
+  @ApiOperation({ summary: 'Pause all your stores' })
   pauseAll(
     @CurrentCaller() caller: Caller,
     @Body() pause: PauseDto,
@@ -24,12 +27,14 @@ export class OwnerPausesController {
   }
 
   @Delete('pause')
+  @ApiOperation({ summary: 'Reopen all your stores' })
   reopenAll(@CurrentCaller() caller: Caller): Promise<Page<Store>> {
     return this.pauses.reopen(caller, null).then(all);
   }
 
   @Post(':id/pause')
   @HttpCode(200)
+  @ApiOperation({ summary: 'Pause your store' })
   pause(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -39,6 +44,7 @@ export class OwnerPausesController {
   }
 
   @Delete(':id/pause')
+  @ApiOperation({ summary: 'End your own pause and the automatic one' })
   reopen(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -48,6 +54,7 @@ export class OwnerPausesController {
 
   @Post(':id/busy')
   @HttpCode(200)
+  @ApiOperation({ summary: 'Add to the store’s prep time for a while' })
   startBusy(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -57,6 +64,7 @@ export class OwnerPausesController {
   }
 
   @Delete(':id/busy')
+  @ApiOperation({ summary: 'Return to the usual prep time' })
   endBusy(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,

@@ -1,6 +1,6 @@
 import type { ChatThread, Message, Page } from '@food-delivery/domain';
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
-import { ApiTags } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { IdParam } from '../input/params';
 import { CustomerMessageDto } from './dto/message.dto';
@@ -19,16 +19,21 @@ export class PartnerThreadsController {
   ) {}
 
   @Post()
+  @ApiOperation({
+    summary: 'Open a customer’s thread, or get the existing one',
+  })
   open(@Body() dto: OpenCustomerThreadDto): Promise<ChatThread> {
     return this.threads.openForCustomer(dto);
   }
 
   @Get()
+  @ApiOperation({ summary: 'List a customer’s threads' })
   list(@Query() query: CustomerPageQueryDto): Promise<Page<ChatThread>> {
     return this.threads.list(asCustomer(query.customer_id), query);
   }
 
   @Get(':id/messages')
+  @ApiOperation({ summary: 'List the messages in a customer’s thread' })
   listMessages(
     @IdParam() id: string,
     @Query() query: CustomerPageQueryDto,
@@ -37,6 +42,7 @@ export class PartnerThreadsController {
   }
 
   @Post(':id/messages')
+  @ApiOperation({ summary: 'Send a customer’s message' })
   send(
     @IdParam() id: string,
     @Body() dto: CustomerMessageDto,

@@ -5,7 +5,7 @@ import type {
   UnreadTotal,
 } from '@food-delivery/domain';
 import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
-import { ApiTags } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
 import { PageQueryDto } from '../input/paging';
@@ -24,6 +24,9 @@ export class ThreadsController {
   ) {}
 
   @Post()
+  @ApiOperation({
+    summary: 'Open an order or support thread, or get the existing one',
+  })
   open(
     @CurrentCaller() caller: Caller,
     @Body() dto: OpenThreadDto,
@@ -32,6 +35,7 @@ export class ThreadsController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'List threads' })
   list(
     @CurrentCaller() caller: Caller,
     @Query() query: ThreadQueryDto,
@@ -40,11 +44,13 @@ export class ThreadsController {
   }
 
   @Get('unread')
+  @ApiOperation({ summary: 'Count your unread messages' })
   unreadTotal(@CurrentCaller() caller: Caller): Promise<UnreadTotal> {
     return this.threads.unreadTotal(caller);
   }
 
   @Get(':id')
+  @ApiOperation({ summary: 'Read a thread' })
   get(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -53,6 +59,7 @@ export class ThreadsController {
   }
 
   @Get(':id/messages')
+  @ApiOperation({ summary: 'List a thread’s messages' })
   listMessages(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -63,6 +70,7 @@ export class ThreadsController {
 
   @Post(':id/read')
   @HttpCode(200)
+  @ApiOperation({ summary: 'Mark a thread as read' })
   markRead(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,

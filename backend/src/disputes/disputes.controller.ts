@@ -1,6 +1,6 @@
 import type { Dispute, DisputeDetail, Page } from '@food-delivery/domain';
 import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
-import { ApiTags } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
 import { IdParam } from '../input/params';
@@ -18,6 +18,7 @@ export class DisputesController {
 
   @Post()
   @Access('vendor', 'admin')
+  @ApiOperation({ summary: 'Open a dispute about an order' })
   open(
     @CurrentCaller() caller: Caller,
     @Body() dto: OpenDisputeDto,
@@ -27,6 +28,7 @@ export class DisputesController {
 
   @Get()
   @Access('vendor', 'admin')
+  @ApiOperation({ summary: 'List disputes, newest first' })
   list(
     @CurrentCaller() caller: Caller,
     @Query() query: DisputeQueryDto,
@@ -36,6 +38,7 @@ export class DisputesController {
 
   @Get(':id')
   @Access('vendor', 'admin')
+  @ApiOperation({ summary: 'Read a dispute and its evidence' })
   get(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -45,6 +48,7 @@ export class DisputesController {
 
   @Patch(':id')
   @Access('admin')
+  @ApiOperation({ summary: 'Add a note to a dispute, resolve it or close it' })
   change(
     @CurrentCaller() admin: Caller,
     @IdParam() id: string,

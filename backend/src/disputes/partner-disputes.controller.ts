@@ -1,6 +1,6 @@
 import type { Dispute } from '@food-delivery/domain';
 import { Body, Controller, Post } from '@nestjs/common';
-import { ApiTags } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { DisputesService } from './disputes.service';
 import { OpenDisputeDto } from './dto/dispute.dto';
@@ -12,6 +12,7 @@ export class PartnerDisputesController {
   constructor(private readonly disputes: DisputesService) {}
 
   @Post()
+  @ApiOperation({ summary: 'Open a dispute for an order’s customer' })
   open(@Body() dto: OpenDisputeDto): Promise<Dispute> {
     return this.disputes.openForCustomer(dto);
   }

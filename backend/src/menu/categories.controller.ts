@@ -9,7 +9,7 @@ import {
   Put,
   Query,
 } from '@nestjs/common';
-import { ApiTags } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
 import { IdParam } from '../input/params';
@@ -29,6 +29,7 @@ export class CategoriesController {
 
   @Get()
   @Access('vendor', 'admin')
+  @ApiOperation({ summary: 'List menu categories in their order' })
   list(
     @CurrentCaller() caller: Caller,
     @Query() query: MenuQueryDto,
@@ -37,6 +38,7 @@ export class CategoriesController {
   }
 
   @Post()
+  @ApiOperation({ summary: 'Add a menu category' })
   add(
     @CurrentCaller() caller: Caller,
     @Body() category: NewCategoryDto,
@@ -45,6 +47,7 @@ export class CategoriesController {
   }
 
   @Put('order')
+  @ApiOperation({ summary: 'Put a store’s categories in order' })
   reorder(
     @CurrentCaller() caller: Caller,
     @Body() order: CategoryOrderDto,
@@ -53,6 +56,7 @@ export class CategoriesController {
   }
 
   @Patch(':id')
+  @ApiOperation({ summary: 'Rename a category' })
   rename(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -62,6 +66,7 @@ export class CategoriesController {
   }
 
   @Delete(':id')
+  @ApiOperation({ summary: 'Delete an empty category' })
   remove(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,

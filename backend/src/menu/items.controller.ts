@@ -8,7 +8,7 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
-import { ApiTags } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
 import { IdParam } from '../input/params';
@@ -23,6 +23,7 @@ export class ItemsController {
 
   @Get()
   @Access('vendor', 'admin')
+  @ApiOperation({ summary: 'List menu items by name' })
   list(
     @CurrentCaller() caller: Caller,
     @Query() query: MenuQueryDto,
@@ -32,6 +33,7 @@ export class ItemsController {
 
   @Post()
   @Access('vendor')
+  @ApiOperation({ summary: 'Add a menu item' })
   add(
     @CurrentCaller() caller: Caller,
     @Body() item: NewItemDto,
@@ -41,6 +43,7 @@ export class ItemsController {
 
   @Patch(':id')
   @Access('vendor', 'admin')
+  @ApiOperation({ summary: 'Change an item, or hide it as an admin' })
   change(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -51,6 +54,7 @@ export class ItemsController {
 
   @Delete(':id')
   @Access('vendor')
+  @ApiOperation({ summary: 'Delete an item. Past orders keep it' })
   remove(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,

@@ -1,6 +1,6 @@
 import type { Menu } from '@food-delivery/domain';
 import { Controller, Get } from '@nestjs/common';
-import { ApiTags } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
 import { IdParam } from '../input/params';
@@ -13,6 +13,7 @@ export class MenuController {
   constructor(private readonly menus: MenuService) {}
 
   @Get()
+  @ApiOperation({ summary: 'Read a store’s whole menu' })
   read(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<Menu> {
     return this.menus.forStaff(caller, id);
   }

@@ -1,6 +1,6 @@
 import type { Menu } from '@food-delivery/domain';
 import { Controller, Get } from '@nestjs/common';
-import { ApiTags } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { IdParam } from '../input/params';
 import { MenuService } from './menu.service';
@@ -12,6 +12,7 @@ export class PartnerMenuController {
   constructor(private readonly menus: MenuService) {}
 
   @Get()
+  @ApiOperation({ summary: 'Read a store’s menu as customers see it' })
   read(@IdParam() id: string): Promise<Menu> {
     return this.menus.forCustomers(id);
   }

@@ -1,6 +1,6 @@
 import type { MenuItem, Page, SoldOutEnds } from '@food-delivery/domain';
 import { Body, Controller, Delete, Get, HttpCode, Post } from '@nestjs/common';
-import { ApiTags } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
 import { IdParam } from '../input/params';
@@ -14,6 +14,7 @@ export class SoldOutController {
   constructor(private readonly soldOut: SoldOutService) {}
 
   @Get('stores/:id/sold-out-ends')
+  @ApiOperation({ summary: 'See when each kind of sold-out would end' })
   ends(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -23,6 +24,7 @@ export class SoldOutController {
 
   @Post('menu-items/:id/sold-out')
   @HttpCode(200)
+  @ApiOperation({ summary: 'Mark an item sold out' })
   sellOutItem(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -33,6 +35,7 @@ export class SoldOutController {
 
   @Post('menu-categories/:id/sold-out')
   @HttpCode(200)
+  @ApiOperation({ summary: 'Mark a category’s items sold out' })
   sellOutCategory(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -42,6 +45,7 @@ export class SoldOutController {
   }
 
   @Delete('menu-categories/:id/sold-out')
+  @ApiOperation({ summary: 'Bring back the items sold out with a category' })
   restoreCategory(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,

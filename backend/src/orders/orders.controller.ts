@@ -1,5 +1,6 @@
 import type { Page, TimelineEntry, Uuid } from '@food-delivery/domain';
 import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { type Caller, CurrentCaller } from '../access/caller';
 import { scopeOwner } from '../access/scope';
@@ -12,6 +13,7 @@ import { type JsonText, RepliesJsonText } from './json-text';
 import { OrderReader } from './order-reader';
 import { OrdersService } from './orders.service';
 
+@ApiTags('Orders')
 @Controller('orders')
 @Access('vendor', 'admin')
 export class OrdersController {
@@ -22,6 +24,7 @@ export class OrdersController {
 
   @Get()
   @RepliesJsonText()
+  @ApiOperation({ summary: 'List or search orders' })
   list(
     @CurrentCaller() caller: Caller,
     @Query() query: OrderQueryDto,
@@ -31,11 +34,13 @@ export class OrdersController {
 
   @Get(':id')
   @RepliesJsonText()
+  @ApiOperation({ summary: 'Read an order and its lines' })
   one(@CurrentCaller() caller: Caller, @IdParam() id: Uuid): Promise<JsonText> {
     return this.reader.one(scopeOwner(caller), id);
   }
 
   @Get(':id/timeline')
+  @ApiOperation({ summary: 'List what has happened to an order' })
   timeline(
     @CurrentCaller() caller: Caller,
     @IdParam() id: Uuid,
@@ -47,6 +52,9 @@ export class OrdersController {
   @HttpCode(200)
   @Idempotent()
   @RepliesJsonText()
+  @ApiOperation({
+    summary: 'Accept, reject or cancel an order, or mark it ready',
+  })
   move(
     @CurrentCaller() caller: Caller,
     @IdParam() id: Uuid,
@@ -61,6 +69,7 @@ export class OrdersController {
   @HttpCode(200)
   @Idempotent()
   @RepliesJsonText()
+  @ApiOperation({ summary: 'Add prep time to an accepted order' })
   addPrepTime(
     @CurrentCaller() caller: Caller,
     @IdParam() id: Uuid,

@@ -1,5 +1,6 @@
 import type { Uuid } from '@food-delivery/domain';
 import { Body, Controller, Get, HttpCode, Post } from '@nestjs/common';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { IdParam } from '../input/params';
 import { PartnerMoveDto } from './dto/move-order.dto';
@@ -9,6 +10,7 @@ import { type JsonText, RepliesJsonText } from './json-text';
 import { OrderReader } from './order-reader';
 import { OrdersService } from './orders.service';
 
+@ApiTags('Partner')
 @Controller('partner/orders')
 @Access('partner')
 export class PartnerOrdersController {
@@ -20,6 +22,7 @@ export class PartnerOrdersController {
   @Post()
   @Idempotent()
   @RepliesJsonText()
+  @ApiOperation({ summary: 'Place an order, priced from the menu' })
   place(
     @Body() order: PlaceOrderDto,
     @IdempotencyKey() key?: string,
@@ -29,6 +32,7 @@ export class PartnerOrdersController {
 
   @Get(':id')
   @RepliesJsonText()
+  @ApiOperation({ summary: 'Read an order and its lines' })
   one(@IdParam() id: Uuid): Promise<JsonText> {
     return this.reader.one(null, id);
   }
@@ -37,6 +41,7 @@ export class PartnerOrdersController {
   @HttpCode(200)
   @Idempotent()
   @RepliesJsonText()
+  @ApiOperation({ summary: 'Mark an order picked up, delivered or cancelled' })
   move(
     @IdParam() id: Uuid,
     @Body() move: PartnerMoveDto,

@@ -1,6 +1,6 @@
 import type { Profile, TemporaryPassword } from '@food-delivery/domain';
 import { Body, Controller, Post } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
 import { IdParam } from '../input/params';
@@ -8,6 +8,7 @@ import { NewAdminDto } from './dto/profile.dto';
 import { PasswordsService } from './passwords.service';
 import { ProfilesService } from './profiles.service';
 
+@ApiTags('Accounts')
 @Controller()
 @Access('admin')
 export class AccountsController {

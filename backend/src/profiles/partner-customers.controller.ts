@@ -1,10 +1,11 @@
 import type { Profile } from '@food-delivery/domain';
 import { Body, Controller, Post } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { NewCustomerDto } from './dto/profile.dto';
 import { ProfilesService } from './profiles.service';
 
+@ApiTags('Partner')
 @Controller('partner/customers')
 export class PartnerCustomersController {
   constructor(private readonly profiles: ProfilesService) {}

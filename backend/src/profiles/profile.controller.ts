@@ -8,7 +8,7 @@ import {
   Patch,
   Post,
 } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
 import { PasswordChangeDto, PasswordCheckDto } from './dto/password.dto';
@@ -16,6 +16,7 @@ import { ProfileChangesDto } from './dto/profile.dto';
 import { PasswordsService } from './passwords.service';
 import { ProfilesService } from './profiles.service';
 
+@ApiTags('Accounts')
 @Controller('profile')
 @Access('vendor', 'admin')
 export class ProfileController {

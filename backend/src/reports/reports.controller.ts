@@ -4,7 +4,7 @@ import type {
   StorePerformance,
 } from '@food-delivery/domain';
 import { Controller, Get, Query } from '@nestjs/common';
-import { ApiTags } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
 import {
@@ -21,6 +21,7 @@ export class ReportsController {
 
   @Get('earnings')
   @Access('vendor', 'admin')
+  @ApiOperation({ summary: 'Report earnings for a range of days' })
   earnings(
     @CurrentCaller() caller: Caller,
     @Query() query: EarningsQueryDto,
@@ -30,12 +31,14 @@ export class ReportsController {
 
   @Get('platform')
   @Access('admin')
+  @ApiOperation({ summary: 'Report the platform’s totals for a range of days' })
   platform(@Query() query: RangeQueryDto): Promise<PlatformReport> {
     return this.reports.platform(query);
   }
 
   @Get('performance')
   @Access('vendor', 'admin')
+  @ApiOperation({ summary: 'Report a store’s acceptance rate and prep time' })
   performance(
     @CurrentCaller() caller: Caller,
     @Query() query: StoreReportQueryDto,

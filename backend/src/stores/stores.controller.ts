@@ -8,6 +8,7 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
 import { scopeOwner } from '../access/scope';
@@ -20,6 +21,7 @@ import { StoreStatusDto } from './dto/store-status.dto';
 import { StoreReader } from './store-reader';
 import { StoresService } from './stores.service';
 
+@ApiTags('Stores')
 @Controller('stores')
 @Access('vendor', 'admin')
 export class StoresController {
@@ -30,6 +32,7 @@ export class StoresController {
 
   @Post()
   @Access('vendor')
+  @ApiOperation({ summary: 'Apply for a new store' })
   create(
     @CurrentCaller() caller: Caller,
     @Body() details: NewStoreDto,
@@ -38,6 +41,7 @@ export class StoresController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'List your stores, or all of them as an admin' })
   list(
     @CurrentCaller() caller: Caller,
     @Query() query: StoreQueryDto,
@@ -46,11 +50,13 @@ export class StoresController {
   }
 
   @Get(':id')
+  @ApiOperation({ summary: 'Read a store' })
   show(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<Store> {
     return this.reader.one(scopeOwner(caller), id);
   }
 
   @Get(':id/availability')
+  @ApiOperation({ summary: 'See whether a store takes orders at an instant' })
   availability(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -60,6 +66,7 @@ export class StoresController {
   }
 
   @Patch(':id')
+  @ApiOperation({ summary: 'Change a store’s details' })
   change(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -70,6 +77,7 @@ export class StoresController {
 
   @Post(':id/status')
   @HttpCode(200)
+  @ApiOperation({ summary: 'Approve, reject, suspend or resubmit a store' })
   move(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,

@@ -1,11 +1,12 @@
 import type { Upload } from '@food-delivery/domain';
 import { Body, Controller, Post, UploadedFile } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CustomerUploadDto } from './dto/upload.dto';
 import { TakesPhoto } from './takes-photo.decorator';
 import { UploadsService } from './uploads.service';
 
+@ApiTags('Partner')
 @Controller('partner/uploads')
 export class PartnerUploadsController {
   constructor(private readonly uploads: UploadsService) {}

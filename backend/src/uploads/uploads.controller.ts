@@ -9,7 +9,7 @@ import {
   Res,
   UploadedFile,
 } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
 import { Access, PARTNER_KEY_HEADER } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
@@ -19,6 +19,7 @@ import { PhotoAccessService } from './photo-access.service';
 import { TakesPhoto } from './takes-photo.decorator';
 import { UploadsService } from './uploads.service';
 
+@ApiTags('Photos')
 @Controller('uploads')
 export class UploadsController {
   constructor(

@@ -100,3 +100,22 @@ it('serves Swagger, with fields and access rules', async () => {
     { partner: [] },
   ]);
 });
+
+it('gives every route a one-line summary in Swagger', async () => {
+  const { body } = await api.nobody.get('/docs-json').expect(200);
+  const paths: Record<
+    string,
+    Record<string, { summary?: string }>
+  > = body.paths;
+  const routes = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.entries(methods).map(([method, { summary = '' }]) => ({
+      method,
+      path,
+      summary,
+    })),
+  );
+  expect(routes.length).toBeGreaterThan(80);
+  expect(routes.filter(({ summary }) => !/^.{1,100}$/.test(summary))).toEqual(
+    [],
+  );
+});
