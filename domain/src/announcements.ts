@@ -25,8 +25,6 @@ export interface NewAnnouncement {
   body: string;
   audience: Audience;
   send_at?: Instant;
-  /** A repeat with the same one returns the first, so Retry never broadcasts twice. */
-  client_id?: Uuid;
 }
 
 export interface AnnouncementServerEvents {

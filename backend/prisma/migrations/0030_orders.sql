@@ -68,7 +68,7 @@ create table idempotency_keys (
   -- A hash of the caller, the route and the key.
   id bytea primary key,
   body_hash bytea not null,
-  order_id uuid not null,
+  record_id uuid not null,
   created_at timestamptz not null default platform_now()
 );
 create index on idempotency_keys (created_at);

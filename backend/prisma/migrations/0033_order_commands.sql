@@ -1,14 +1,14 @@
 -- `place_order` and `move_order` keep one plan for each connection, fixed to the indexes. A plan
 -- made while the tables were small would otherwise scan them all through the first rush.
 
--- Null if this is the key's first use; otherwise the order that its first use made or changed.
+-- Null if this is the key's first use; otherwise the record that its first use made or changed.
 -- A concurrent first use is waited for, and one that failed leaves the key free.
 create function claim_idempotency_key(key_hash bytea, body bytea, subject uuid) returns uuid
 language plpgsql strict as $$
 declare
   first_use idempotency_keys;
 begin
-  insert into idempotency_keys (id, body_hash, order_id) values (key_hash, body, subject)
+  insert into idempotency_keys (id, body_hash, record_id) values (key_hash, body, subject)
   on conflict do nothing;
   if found then
     return null;
@@ -18,7 +18,7 @@ begin
     raise exception using errcode = 'FD422', hint = 'idempotency_key_reused', column = 'Idempotency-Key',
       message = 'This key was already used with a different body.';
   end if;
-  return first_use.order_id;
+  return first_use.record_id;
 end $$;
 
 create function order_document(wanted uuid) returns text

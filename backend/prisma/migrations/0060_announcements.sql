@@ -9,8 +9,7 @@ create table announcements (
   audience announcement_audience not null,
   -- Leave it out to send now.
   send_at timestamptz(3) not null,
-  status announcement_status not null default 'scheduled',
-  client_id uuid unique
+  status announcement_status not null default 'scheduled'
 );
 create index on announcements (send_at, id);
 create index due_announcements on announcements (send_at) where status = 'scheduled';

@@ -22,7 +22,6 @@ model Announcement {
   audience  AnnouncementAudience
   send_at   DateTime             @default(dbgenerated()) @db.Timestamptz(3)
   status    AnnouncementStatus   @default(scheduled)
-  client_id String?              @unique @db.Uuid
 
   @@map("announcements")
 }

@@ -83,7 +83,7 @@ model PrepAddition {
 model IdempotencyKey {
   id         Bytes    @id
   body_hash  Bytes
-  order_id   String   @db.Uuid
+  record_id  String   @db.Uuid
   created_at DateTime @default(dbgenerated("platform_now()")) @db.Timestamptz
 
   @@map("idempotency_keys")

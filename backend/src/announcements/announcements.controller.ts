@@ -11,6 +11,7 @@ import {
 import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
+import { IdempotencyKey, Idempotent } from '../idempotency/idempotency';
 import { PageQueryDto } from '../input/paging';
 import { IdParam } from '../input/params';
 import { AnnouncementsService } from './announcements.service';
@@ -35,12 +36,14 @@ export class AnnouncementsController {
 
   @Post()
   @Access('admin')
+  @Idempotent()
   @ApiOperation({ summary: 'Send or schedule an announcement' })
   create(
     @CurrentCaller() admin: Caller,
     @Body() dto: CreateAnnouncementDto,
+    @IdempotencyKey() key?: string,
   ): Promise<Announcement> {
-    return this.announcements.create(admin, dto);
+    return this.announcements.create(admin, dto, key);
   }
 
   @Delete(':id')

@@ -1,12 +1,12 @@
 import type { Announcement, Page, Role } from '@food-delivery/domain';
 import { Injectable } from '@nestjs/common';
-import { randomUUID } from 'node:crypto';
 import type { Caller } from '../access/caller';
 import { AuditService } from '../audit/audit.service';
 import { PrismaService } from '../database/prisma.service';
 import { Sweeper } from '../database/sweeper';
 import { notFound } from '../errors/api-error';
 import type { Prisma } from '../generated/prisma/client';
+import { createOnce } from '../idempotency/create-once';
 import { keyset, type PageQueryDto } from '../input/paging';
 import { toAnnouncement } from './announcement-wire';
 import type { CreateAnnouncementDto } from './dto/announcement.dto';
@@ -41,33 +41,26 @@ export class AnnouncementsService {
     return page.of(rows, toAnnouncement);
   }
 
-  create(
+  async create(
     admin: Caller,
-    { client_id = randomUUID(), send_at, ...content }: CreateAnnouncementDto,
+    dto: CreateAnnouncementDto,
+    key?: string,
   ): Promise<Announcement> {
-    return this.prisma.$transaction(async (tx) => {
-      // Looked up first: by the time of a repeat, its `send_at` may be too soon for a new one.
-      const earlier = await tx.announcement.findUnique({
-        where: { client_id },
-      });
-      if (earlier) return toAnnouncement(earlier);
-      const row = await tx.announcement.create({
+    const attempt = { key, scope: [admin.id, 'announcement'], body: dto };
+    const id = await createOnce(this.prisma, attempt, async (tx, id) => {
+      await tx.announcement.create({
         data: {
-          ...content,
-          client_id,
-          send_at: send_at ?? undefined,
+          ...dto,
+          id,
+          send_at: dto.send_at ?? undefined,
           author_id: admin.id,
         },
       });
-      await this.audit.record(
-        tx,
-        admin,
-        'announcement.create',
-        row.id,
-        row.title,
-      );
-      return toAnnouncement(row);
+      await this.audit.record(tx, admin, 'announcement.create', id, dto.title);
     });
+    return toAnnouncement(
+      await this.prisma.announcement.findUniqueOrThrow({ where: { id } }),
+    );
   }
 
   /** The database refuses to delete one that has been sent. */

@@ -3,6 +3,7 @@ import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
+import { IdempotencyKey, Idempotent } from '../idempotency/idempotency';
 import { IdParam } from '../input/params';
 import { DisputesService } from './disputes.service';
 import {
@@ -18,12 +19,14 @@ export class DisputesController {
 
   @Post()
   @Access('vendor', 'admin')
+  @Idempotent()
   @ApiOperation({ summary: 'Open a dispute about an order' })
   open(
     @CurrentCaller() caller: Caller,
     @Body() dto: OpenDisputeDto,
+    @IdempotencyKey() key?: string,
   ): Promise<DisputeDetail> {
-    return this.disputes.open(caller, dto);
+    return this.disputes.open(caller, dto, key);
   }
 
   @Get()

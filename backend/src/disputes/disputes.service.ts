@@ -5,6 +5,7 @@ import { storeScope } from '../access/scope';
 import { AuditService } from '../audit/audit.service';
 import { PrismaService, type Transaction } from '../database/prisma.service';
 import { conflict, invalid, notFound } from '../errors/api-error';
+import { createOnce } from '../idempotency/create-once';
 import { keyset } from '../input/paging';
 import { UploadsService } from '../uploads/uploads.service';
 import { toDispute } from './dispute-wire';
@@ -50,7 +51,11 @@ export class DisputesService {
     };
   }
 
-  async open(caller: Caller, dto: OpenDisputeDto): Promise<DisputeDetail> {
+  async open(
+    caller: Caller,
+    dto: OpenDisputeDto,
+    key?: string,
+  ): Promise<DisputeDetail> {
     if (
       !(await this.prisma.order.count({
         where: { id: dto.order_id, store: storeScope(caller) },
@@ -60,17 +65,15 @@ export class DisputesService {
     await this.uploads.assertOwn(caller.id, 'evidence', {
       photo_urls: dto.photo_urls,
     });
-    const id = await this.prisma.$transaction(async (tx) => {
-      const { id } = await tx.dispute.create({
-        data: { ...dto, opened_by: caller.id },
-      });
+    const attempt = { key, scope: [caller.id, 'dispute'], body: dto };
+    const id = await createOnce(this.prisma, attempt, async (tx, id) => {
+      await tx.dispute.create({ data: { ...dto, id, opened_by: caller.id } });
       await this.audit.record(tx, caller, 'dispute.open', id, dto.reason);
-      return id;
     });
     return this.get(caller, id);
   }
 
-  async openForCustomer(dto: OpenDisputeDto): Promise<Dispute> {
+  async openForCustomer(dto: OpenDisputeDto, key?: string): Promise<Dispute> {
     const order = await this.prisma.order.findUnique({
       where: { id: dto.order_id },
       select: { customer_id: true },
@@ -79,9 +82,10 @@ export class DisputesService {
     await this.uploads.assertOwn(order.customer_id, 'evidence', {
       photo_urls: dto.photo_urls,
     });
-    const { id } = await this.prisma.dispute.create({
-      data: { ...dto, opened_by: order.customer_id },
-    });
+    const attempt = { key, scope: ['partner', 'dispute'], body: dto };
+    const id = await createOnce(this.prisma, attempt, (tx, id) =>
+      tx.dispute.create({ data: { ...dto, id, opened_by: order.customer_id } }),
+    );
     return toDispute(
       await this.prisma.disputeDetail.findUniqueOrThrow({ where: { id } }),
       'customer',

@@ -12,6 +12,7 @@ import {
 import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
+import { IdempotencyKey, Idempotent } from '../idempotency/idempotency';
 import { IdParam } from '../input/params';
 import { CategoriesService } from './categories.service';
 import {
@@ -38,12 +39,14 @@ export class CategoriesController {
   }
 
   @Post()
+  @Idempotent()
   @ApiOperation({ summary: 'Add a menu category' })
   add(
     @CurrentCaller() caller: Caller,
     @Body() category: NewCategoryDto,
+    @IdempotencyKey() key?: string,
   ): Promise<MenuCategory> {
-    return this.categories.add(caller, category);
+    return this.categories.add(caller, category, key);
   }
 
   @Put('order')

@@ -10,6 +10,7 @@ import type { Caller } from '../access/caller';
 import { storeScope } from '../access/scope';
 import { PrismaService } from '../database/prisma.service';
 import { conflict } from '../errors/api-error';
+import { createOnce } from '../idempotency/create-once';
 import { keyset } from '../input/paging';
 import type { MenuQueryDto } from './dto/menu-query.dto';
 import { MenuAccessService } from './menu-access.service';
@@ -40,22 +41,31 @@ export class CategoriesService {
   async add(
     caller: Caller,
     { store_id, name }: NewMenuCategory,
+    key?: string,
   ): Promise<MenuCategory> {
     await this.access.storeToEdit(caller, store_id);
-    const { _count, _max } = await this.prisma.menuCategory.aggregate({
-      where: { store_id },
-      _count: true,
-      _max: { sort: true },
+    const attempt = {
+      key,
+      scope: [caller.id, 'category'],
+      body: { store_id, name },
+    };
+    const id = await createOnce(this.prisma, attempt, async (tx, id) => {
+      const { _count, _max } = await tx.menuCategory.aggregate({
+        where: { store_id },
+        _count: true,
+        _max: { sort: true },
+      });
+      if (_count >= MENU_LIMITS.categories) {
+        throw conflict(
+          'menu_full',
+          `A menu holds at most ${MENU_LIMITS.categories} categories.`,
+        );
+      }
+      await tx.menuCategory.create({
+        data: { id, store_id, name, sort: (_max.sort ?? -1) + 1 },
+      });
     });
-    if (_count >= MENU_LIMITS.categories) {
-      throw conflict(
-        'menu_full',
-        `A menu holds at most ${MENU_LIMITS.categories} categories.`,
-      );
-    }
-    return this.prisma.menuCategory.create({
-      data: { store_id, name, sort: (_max.sort ?? -1) + 1 },
-    });
+    return this.prisma.menuCategory.findUniqueOrThrow({ where: { id } });
   }
 
   async rename(

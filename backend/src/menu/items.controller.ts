@@ -11,6 +11,7 @@ import {
 import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
+import { IdempotencyKey, Idempotent } from '../idempotency/idempotency';
 import { IdParam } from '../input/params';
 import { ItemChangesDto, NewItemDto } from './dto/item.dto';
 import { MenuQueryDto } from './dto/menu-query.dto';
@@ -33,12 +34,14 @@ export class ItemsController {
 
   @Post()
   @Access('vendor')
+  @Idempotent()
   @ApiOperation({ summary: 'Add a menu item' })
   add(
     @CurrentCaller() caller: Caller,
     @Body() item: NewItemDto,
+    @IdempotencyKey() key?: string,
   ): Promise<MenuItem> {
-    return this.items.add(caller, item);
+    return this.items.add(caller, item, key);
   }
 
   @Patch(':id')

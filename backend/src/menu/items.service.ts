@@ -10,8 +10,9 @@ import type { Caller } from '../access/caller';
 import { scopeOwner } from '../access/scope';
 import { AuditService } from '../audit/audit.service';
 import { PrismaService } from '../database/prisma.service';
-import { conflict, invalid } from '../errors/api-error';
+import { conflict, invalid, notFound } from '../errors/api-error';
 import { Prisma } from '../generated/prisma/client';
+import { createOnce } from '../idempotency/create-once';
 import { readCursor, toPage } from '../input/paging';
 import { UploadsService } from '../uploads/uploads.service';
 import type { MenuQueryDto } from './dto/menu-query.dto';
@@ -72,21 +73,31 @@ export class ItemsService {
     );
   }
 
-  async add(caller: Caller, item: NewMenuItem): Promise<MenuItem> {
+  async add(
+    caller: Caller,
+    item: NewMenuItem,
+    key?: string,
+  ): Promise<MenuItem> {
     const { store_id, photo_url } = item;
     await this.access.storeToEdit(caller, store_id);
     await this.uploads.assertOwn(caller.id, 'menu_item', { photo_url });
-    const count = await this.prisma.menuItem.count({
-      where: { store_id, deleted: false },
+    const attempt = { key, scope: [caller.id, 'item'], body: item };
+    const id = await createOnce(this.prisma, attempt, async (tx, id) => {
+      const count = await tx.menuItem.count({
+        where: { store_id, deleted: false },
+      });
+      if (count >= MENU_LIMITS.items) {
+        throw conflict(
+          'menu_full',
+          `A menu holds at most ${MENU_LIMITS.items} items.`,
+        );
+      }
+      await tx.menuItem.create({ data: { ...item, id } });
     });
-    if (count >= MENU_LIMITS.items) {
-      throw conflict(
-        'menu_full',
-        `A menu holds at most ${MENU_LIMITS.items} items.`,
-      );
-    }
-    const { id } = await this.prisma.menuItem.create({ data: { ...item } });
-    return readItem(this.prisma, id);
+    const added = await readItem(this.prisma, id);
+    // A late repeat must not report as added what has since been deleted.
+    if (added.deleted) throw notFound('item');
+    return added;
   }
 
   async change(

@@ -8,7 +8,7 @@ import { IdParam } from '../input/params';
 import { ExtraPrepTimeDto } from './dto/extra-prep-time.dto';
 import { MoveOrderDto } from './dto/move-order.dto';
 import { OrderQueryDto } from './dto/order-query.dto';
-import { IdempotencyKey, Idempotent } from './idempotency';
+import { IdempotencyKey, Idempotent } from '../idempotency/idempotency';
 import { type JsonText, RepliesJsonText } from './json-text';
 import { OrderReader } from './order-reader';
 import { OrdersService } from './orders.service';

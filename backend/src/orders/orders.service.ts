@@ -14,7 +14,7 @@ import { SqlPool } from '../database/sql-pool';
 import { type ApiError, conflict, forbidden } from '../errors/api-error';
 import type { MoveOrderDto } from './dto/move-order.dto';
 import type { PlaceOrderDto } from './dto/place-order.dto';
-import { idempotencyHashes } from './idempotency';
+import { idempotencyHashes } from '../idempotency/idempotency';
 import type { JsonText } from './json-text';
 import { OrderReader } from './order-reader';
 

@@ -5,7 +5,7 @@ import { Access } from '../access/access.decorator';
 import { IdParam } from '../input/params';
 import { PartnerMoveDto } from './dto/move-order.dto';
 import { PlaceOrderDto } from './dto/place-order.dto';
-import { IdempotencyKey, Idempotent } from './idempotency';
+import { IdempotencyKey, Idempotent } from '../idempotency/idempotency';
 import { type JsonText, RepliesJsonText } from './json-text';
 import { OrderReader } from './order-reader';
 import { OrdersService } from './orders.service';

@@ -2,6 +2,7 @@ import type { Profile } from '@food-delivery/domain';
 import { Body, Controller, Post } from '@nestjs/common';
 import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
+import { IdempotencyKey, Idempotent } from '../idempotency/idempotency';
 import { NewCustomerDto } from './dto/profile.dto';
 import { ProfilesService } from './profiles.service';
 
@@ -12,8 +13,12 @@ export class PartnerCustomersController {
 
   @Post()
   @Access('partner')
+  @Idempotent()
   @ApiOperation({ summary: 'Add a customer' })
-  create(@Body() customer: NewCustomerDto): Promise<Profile> {
-    return this.profiles.createCustomer(customer);
+  create(
+    @Body() customer: NewCustomerDto,
+    @IdempotencyKey() key?: string,
+  ): Promise<Profile> {
+    return this.profiles.createCustomer(customer, key);
   }
 }

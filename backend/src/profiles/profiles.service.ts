@@ -6,6 +6,7 @@ import { hashPassword } from '../auth/passwords';
 import { PrismaService } from '../database/prisma.service';
 import { conflict } from '../errors/api-error';
 import { isDuplicate } from '../errors/sql-failure';
+import { createOnce } from '../idempotency/create-once';
 import type {
   NewAdminDto,
   NewCustomerDto,
@@ -85,11 +86,16 @@ export class ProfilesService {
       .catch(explainDuplicate);
   }
 
-  async createCustomer(customer: NewCustomerDto): Promise<Profile> {
+  async createCustomer(
+    customer: NewCustomerDto,
+    key?: string,
+  ): Promise<Profile> {
+    const attempt = { key, scope: ['partner', 'customer'], body: customer };
+    const id = await createOnce(this.prisma, attempt, (tx, id) =>
+      tx.profile.create({ data: { ...customer, id, role: 'customer' } }),
+    );
     return toProfile(
-      await this.prisma.profile.create({
-        data: { ...customer, role: 'customer' },
-      }),
+      await this.prisma.profile.findUniqueOrThrow({ where: { id } }),
     );
   }
 }

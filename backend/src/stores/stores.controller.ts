@@ -12,6 +12,7 @@ import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
 import { scopeOwner } from '../access/scope';
+import { IdempotencyKey, Idempotent } from '../idempotency/idempotency';
 import { IdParam } from '../input/params';
 import { AvailabilityQueryDto } from './dto/availability-query.dto';
 import { NewStoreDto } from './dto/new-store.dto';
@@ -32,12 +33,14 @@ export class StoresController {
 
   @Post()
   @Access('vendor')
+  @Idempotent()
   @ApiOperation({ summary: 'Apply for a new store' })
   create(
     @CurrentCaller() caller: Caller,
     @Body() details: NewStoreDto,
+    @IdempotencyKey() key?: string,
   ): Promise<Store> {
-    return this.stores.create(caller, details);
+    return this.stores.create(caller, details, key);
   }
 
   @Get()

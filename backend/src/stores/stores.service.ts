@@ -10,6 +10,7 @@ import { scopeOwner, storeScope } from '../access/scope';
 import { AuditService } from '../audit/audit.service';
 import { PrismaService } from '../database/prisma.service';
 import { conflict, forbidden, invalid, notFound } from '../errors/api-error';
+import { createOnce } from '../idempotency/create-once';
 import { UploadsService } from '../uploads/uploads.service';
 import type { NewStoreDto } from './dto/new-store.dto';
 import type { StoreChangesDto } from './dto/store-changes.dto';
@@ -37,12 +38,16 @@ export class StoresService {
     private readonly uploads: UploadsService,
   ) {}
 
-  async create(caller: Caller, details: NewStoreDto): Promise<Store> {
+  async create(
+    caller: Caller,
+    details: NewStoreDto,
+    key?: string,
+  ): Promise<Store> {
     await this.checkNewPhotos(caller, details, {});
-    const { id } = await this.prisma.store.create({
-      data: { ...details, owner_id: caller.id },
-      select: { id: true },
-    });
+    const attempt = { key, scope: [caller.id, 'store'], body: details };
+    const id = await createOnce(this.prisma, attempt, (tx, id) =>
+      tx.store.create({ data: { ...details, id, owner_id: caller.id } }),
+    );
     return this.reader.one(caller.id, id);
   }
 

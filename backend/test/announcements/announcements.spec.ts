@@ -100,15 +100,15 @@ it('keeps a scheduled one from vendors until it is due, and lets it be withdrawn
 
 it('makes one announcement of a request repeated after a lost reply', async () => {
   const admin = await api.admin();
-  const request = notice('Once', {
-    send_at: inSeconds(300),
-    client_id: crypto.randomUUID(),
-  });
-  const first = await admin.post('/announcements', request).expect(201);
+  const request = notice('Once', { send_at: inSeconds(300) });
+  const send = () =>
+    admin
+      .post('/announcements', request)
+      .set('Idempotency-Key', 'once')
+      .expect(201);
+  const first = await send();
   await api.advanceClock(20);
-  expect(
-    (await admin.post('/announcements', request).expect(201)).body,
-  ).toEqual(first.body);
+  expect((await send()).body).toEqual(first.body);
   expect(titles(await admin.get('/announcements'))).toEqual(['Once']);
 });
 

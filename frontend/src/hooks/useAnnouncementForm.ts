@@ -7,8 +7,6 @@ import {
   type IslandDate,
   type NewAnnouncement,
 } from '@food-delivery/domain';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { islandDateOf, islandInstant } from '@/locales/islandTime';
 import { createAnnouncement } from '@/services/announcementService';
@@ -62,26 +60,17 @@ export function useAnnouncementForm(confirm: (sentence: string) => void) {
     send_at: '',
   };
   const form = useForm({ defaultValues: blank });
-  // Retry after a lost reply repeats the id, so that nobody gets the announcement twice.
-  const attempt = useRef<{ content: string; client_id: string }>(null);
 
   const save = useSubmit(form, async (values) => {
     const request = toRequest(values);
-    const content = JSON.stringify(request);
-    if (attempt.current?.content !== content)
-      attempt.current = { content, client_id: randomUUID() };
     try {
-      await createAnnouncement({
-        ...request,
-        client_id: attempt.current.client_id,
-      });
+      await createAnnouncement(request);
     } catch (thrown) {
       // The server's clock decides what is too soon; this words its refusal in the reader's language.
       if (toFailure(thrown).code !== 'send_at_too_soon') throw thrown;
       const message = announcements.tooSoon(LIMITS.announcementLeadMinutes);
       return form.setError('send_at', { message }, { shouldFocus: true });
     }
-    attempt.current = null;
     form.reset(blank);
     dispatch(refetchAnnouncements());
     confirm(

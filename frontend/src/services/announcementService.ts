@@ -6,6 +6,7 @@ import type {
   Uuid,
 } from '@food-delivery/domain';
 import { http } from './http';
+import { postOnce } from './idempotency';
 
 export async function fetchAnnouncements(
   params: PageQuery,
@@ -17,7 +18,7 @@ export async function fetchAnnouncements(
 export async function createAnnouncement(
   request: NewAnnouncement,
 ): Promise<Announcement> {
-  return (await http.post<Announcement>('/announcements', request)).data;
+  return postOnce<Announcement>('/announcements', request);
 }
 
 export async function withdrawAnnouncement(id: Uuid): Promise<void> {

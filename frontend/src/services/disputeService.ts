@@ -8,6 +8,7 @@ import type {
   Uuid,
 } from '@food-delivery/domain';
 import { http } from './http';
+import { postOnce } from './idempotency';
 
 export async function fetchDisputes(
   params: DisputeQuery,
@@ -21,7 +22,7 @@ export async function fetchDispute(id: Uuid): Promise<DisputeDetail> {
 }
 
 export async function openDispute(report: NewDispute): Promise<DisputeDetail> {
-  return (await http.post<DisputeDetail>('/disputes', report)).data;
+  return postOnce<DisputeDetail>('/disputes', report);
 }
 
 export async function changeDispute(

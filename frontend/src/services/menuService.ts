@@ -12,6 +12,7 @@ import type {
   Uuid,
 } from '@food-delivery/domain';
 import { http } from './http';
+import { postOnce } from './idempotency';
 
 export async function fetchMenu(storeId: Uuid): Promise<Menu> {
   return (await http.get<Menu>(`/stores/${storeId}/menu`)).data;
@@ -20,7 +21,7 @@ export async function fetchMenu(storeId: Uuid): Promise<Menu> {
 export async function addCategory(
   category: NewMenuCategory,
 ): Promise<MenuCategory> {
-  return (await http.post<MenuCategory>('/menu-categories', category)).data;
+  return postOnce<MenuCategory>('/menu-categories', category);
 }
 
 export async function renameCategory(
@@ -43,7 +44,7 @@ export async function removeCategory(id: Uuid): Promise<MenuCategory> {
 }
 
 export async function addItem(item: NewMenuItem): Promise<MenuItem> {
-  return (await http.post<MenuItem>('/menu-items', item)).data;
+  return postOnce<MenuItem>('/menu-items', item);
 }
 
 export async function changeItem(

@@ -7,6 +7,7 @@ import type {
 } from '@food-delivery/domain';
 import { fetchAllPages } from './allPages';
 import { http } from './http';
+import { postOnce } from './idempotency';
 
 export type OrderCommand = OrderMove | ExtraPrepTime;
 
@@ -21,14 +22,11 @@ export function fetchTimeline(id: Uuid): Promise<TimelineEntry[]> {
   return fetchAllPages(http, `${pathOf(id)}/timeline`);
 }
 
-export async function postCommand(
-  id: Uuid,
+/** Five more minutes is a new request once the order, as `seen`, shows the first five. */
+export function postCommand(
+  seen: Order,
   command: OrderCommand,
-  idempotencyKey: string,
 ): Promise<Order> {
   const route = 'to' in command ? 'transition' : 'prep-time';
-  const reply = await http.post<Order>(`${pathOf(id)}/${route}`, command, {
-    headers: { 'Idempotency-Key': idempotencyKey },
-  });
-  return reply.data;
+  return postOnce(`${pathOf(seen.id)}/${route}`, command, seen.prep_minutes);
 }

@@ -8,6 +8,7 @@ import type {
   Uuid,
 } from '@food-delivery/domain';
 import { http } from './http';
+import { postOnce } from './idempotency';
 
 export async function fetchStores(params: StoreQuery): Promise<Page<Store>> {
   return (await http.get<Page<Store>>('/stores', { params })).data;
@@ -18,7 +19,7 @@ export async function fetchStore(id: Uuid): Promise<Store> {
 }
 
 export async function createStore(details: NewStore): Promise<Store> {
-  return (await http.post<Store>('/stores', details)).data;
+  return postOnce<Store>('/stores', details);
 }
 
 export async function updateStore(

@@ -98,9 +98,12 @@ it('sends now whatever time was left behind, and repeats the same request on Ret
     title: 'Storm watch',
     body: 'The causeway closes at six.',
     audience: 'vendors',
-    client_id: expect.any(String),
   });
   expect(second).toEqual(first);
+  const keys = server
+    .calls('POST /announcements')
+    .map(({ headers }) => headers['Idempotency-Key']);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 
 it('withdraws a scheduled one after asking', async () => {

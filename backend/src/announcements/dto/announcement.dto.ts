@@ -4,12 +4,7 @@ import {
   type Audience,
   type Instant,
 } from '@food-delivery/domain';
-import {
-  EnumField,
-  InstantField,
-  TextField,
-  UuidField,
-} from '../../input/fields';
+import { EnumField, InstantField, TextField } from '../../input/fields';
 
 export class CreateAnnouncementDto {
   @TextField(LIMITS.announcementTitle)
@@ -27,10 +22,4 @@ export class CreateAnnouncementDto {
     description: 'At least 5 minutes ahead. Leave it out to send now.',
   })
   send_at?: Instant | null;
-
-  @UuidField({
-    optional: true,
-    description: 'A repeat with the same one returns the first.',
-  })
-  client_id?: string;
 }

@@ -22,11 +22,11 @@ export const Idempotent = (): MethodDecorator =>
     name: HEADER,
     required: false,
     description:
-      'A repeat with the same key and body returns the order and has no second effect.',
+      'A repeat with the same key and body returns the record and has no second effect.',
   });
 
 /**
- * The last two arguments of each order command in SQL. `scope` names the caller and the route that
+ * The key and the body as `claim_idempotency_key` takes them. `scope` names the caller and the route that
  * own the key. `body` is the parsed values, so that spacing and the order of fields do not matter.
  */
 export function idempotencyHashes(
