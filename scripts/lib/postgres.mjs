@@ -1,7 +1,8 @@
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { freePort } from './free-port.mjs';
 import { installSystemPackage } from './system-packages.mjs';
 
@@ -43,17 +44,18 @@ export async function startPostgres(settings = {}) {
   const account = serviceAccount();
   if (account) fs.chownSync(folder, account.uid, account.gid);
   const data = path.join(folder, 'data');
-  const call = (program, ...args) =>
-    execFileSync(path.join(programs, program), ['-D', data, ...args], {
+  const call = (exec, program, ...args) =>
+    exec(path.join(programs, program), ['-D', data, ...args], {
       ...account,
       cwd: folder,
       stdio: 'pipe',
     });
-  const control = (...args) =>
-    call('pg_ctl', '--wait', '--log', path.join(folder, 'log'), ...args);
+  const control = (exec, ...args) =>
+    call(exec, 'pg_ctl', '--wait', '--log', path.join(folder, 'log'), ...args);
 
   const port = await freePort();
   call(
+    execFileSync,
     'initdb',
     '--username=postgres',
     '--auth=trust',
@@ -75,10 +77,10 @@ export async function startPostgres(settings = {}) {
       .map(([name, value]) => `${name} = '${value}'\n`)
       .join(''),
   );
-  control('start');
+  control(execFileSync, 'start');
 
   process.once('exit', () => {
-    control('stop', '--mode=immediate');
+    control(execFileSync, 'stop', '--mode=immediate');
     fs.rmSync(folder, { recursive: true, force: true });
   });
   for (const signal of ['SIGINT', 'SIGTERM'])
@@ -87,6 +89,6 @@ export async function startPostgres(settings = {}) {
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     /** Stops it without a checkpoint, as a crash would, and starts it again. */
-    crash: () => control('restart', '--mode=immediate'),
+    crash: () => control(promisify(execFile), 'restart', '--mode=immediate'),
   };
 }
