@@ -64,6 +64,7 @@ export class FakeServer extends FakeAdapter {
     this.on('GET /orders/:id/timeline', aPage([]));
     this.on('POST /orders/:id/transition', (call) => this.moveOrder(call));
     this.on('GET /disputes', aPage([]));
+    this.on('GET /island-pauses', aPage([]));
   }
 
   moveOrder({ params, body, headers }: Call) {

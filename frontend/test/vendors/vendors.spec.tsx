@@ -40,7 +40,6 @@ beforeEach(() => {
       server.stores.filter(({ status }) => status === (query.status ?? status)),
     ),
   );
-  server.on('GET /island-pauses', aPage([]));
 });
 
 describe('Vendors', () => {

@@ -1,9 +1,9 @@
 import type { AuditEntry } from '@food-delivery/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Block } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { ListHeading } from '@/components/ui/ListHeading';
 import { PagedList } from '@/components/ui/PagedList';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +12,6 @@ import { useIslandTime } from '@/hooks/useIslandTime';
 import { pagesOf } from '@/hooks/pagesOf';
 import { useText } from '@/hooks/useText';
 import { useAuditLogInfiniteQuery } from '@/store/queries/accounts';
-import { space } from '@/styles/tokens';
 
 type AuditLogProps = { above: ReactNode };
 
@@ -27,14 +26,7 @@ export function AuditLog({ above }: AuditLogProps) {
       header={
         <>
           {above}
-          <Text
-            variant="section"
-            role="heading"
-            aria-level={2}
-            style={styles.heading}
-          >
-            {words.title}
-          </Text>
+          <ListHeading title={words.title} />
         </>
       }
       empty={{
@@ -85,7 +77,3 @@ function AuditRow({ entry }: AuditRowProps) {
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { marginTop: space.md, paddingHorizontal: space.md },
-});

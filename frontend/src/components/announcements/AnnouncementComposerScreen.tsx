@@ -1,6 +1,6 @@
+import { ListHeading } from '@/components/ui/ListHeading';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { pagesOf } from '@/hooks/pagesOf';
 import { useText } from '@/hooks/useText';
 import { useAnnouncementsInfiniteQuery } from '@/store/queries/announcements';
@@ -18,9 +18,7 @@ export function AnnouncementComposerScreen() {
         header={
           <>
             <AnnouncementForm />
-            <Text variant="label" role="heading" aria-level={2}>
-              {announcements.history}
-            </Text>
+            <ListHeading title={announcements.history} />
           </>
         }
         keyOf={({ id }) => id}

@@ -5,7 +5,7 @@ import { ThreadList } from './ThreadList';
 export function SupportInboxScreen() {
   const { chat, common } = useText();
   return (
-    <Screen title={common.navigation.support} scroll={false} width="form">
+    <Screen title={common.navigation.support} scroll={false}>
       <ThreadList
         kind="support"
         empty={{

@@ -1,10 +1,9 @@
 import type { DisputeDetail } from '@food-delivery/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { InlineError } from '@/components/ui/InlineError';
 import { Screen } from '@/components/ui/Screen';
-import { Column, Row } from '@/components/ui/Stack';
+import { SideBySide } from '@/components/ui/SideBySide';
 import { LoadState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useOffline } from '@/hooks/useOffline';
@@ -48,29 +47,28 @@ type CaseFileProps = { dispute: DisputeDetail };
 function CaseFile({ dispute }: CaseFileProps) {
   const { disputes } = useText();
   return (
-    <Row wrap gap="md" style={styles.columns}>
-      <Column style={styles.column}>
-        <Card title={disputes.problem} testID="dispute-report">
-          <DisputeSummary dispute={dispute} />
-        </Card>
-        <DisputedOrder orderId={dispute.order_id} />
-        <Card title={disputes.evidence}>
-          <EvidencePhotos urls={dispute.evidence_urls} />
-          {dispute.evidence_urls.length === 0 && (
-            <Text variant="small">{disputes.noEvidence}</Text>
-          )}
-        </Card>
-        <DisputeMessages threadId={dispute.thread_id} />
-      </Column>
-      <Column style={styles.column}>
-        <DisputeNotes dispute={dispute} />
-        <DisputeResolution dispute={dispute} />
-      </Column>
-    </Row>
+    <SideBySide
+      first={
+        <>
+          <Card title={disputes.problem} testID="dispute-report">
+            <DisputeSummary dispute={dispute} />
+          </Card>
+          <Card title={disputes.evidence}>
+            <EvidencePhotos urls={dispute.evidence_urls} />
+            {dispute.evidence_urls.length === 0 && (
+              <Text variant="small">{disputes.noEvidence}</Text>
+            )}
+          </Card>
+          <DisputeMessages threadId={dispute.thread_id} />
+          <DisputedOrder orderId={dispute.order_id} />
+        </>
+      }
+      second={
+        <>
+          <DisputeNotes dispute={dispute} />
+          <DisputeResolution dispute={dispute} />
+        </>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { alignItems: 'flex-start' },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 360 },
-});

@@ -23,7 +23,7 @@ export function DisputesScreen() {
   const [status, setStatus] = useState<DisputeStatus>('open');
   const query = useDisputesInfiniteQuery({ status });
   return (
-    <Screen title={common.navigation.disputes} scroll={false} width="form">
+    <Screen title={common.navigation.disputes} scroll={false}>
       <ChoiceChips
         scroll
         label={disputes.filter}

@@ -1,6 +1,7 @@
 import { ISLANDS, type Uuid } from '@food-delivery/domain';
 import { useState } from 'react';
 import { UnheardStores } from '@/components/alerts/UnheardStores';
+import { IslandPauses } from '@/components/stores/AdminPause';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
@@ -38,7 +39,12 @@ export function LiveOrdersScreen() {
   return (
     <Screen title={common.navigation.liveOrders} scroll={false}>
       <ListArea
-        banners={<UnheardStores island={filter.island ?? undefined} />}
+        banners={
+          <>
+            <IslandPauses />
+            <UnheardStores island={filter.island ?? undefined} />
+          </>
+        }
         filters={
           <Column gap="sm">
             <ChoiceChips

@@ -5,7 +5,6 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { InlineError } from '@/components/ui/InlineError';
-import { Column, Row } from '@/components/ui/Stack';
 import { useAction } from '@/hooks/useAction';
 import {
   useAvailabilityControls,
@@ -17,18 +16,9 @@ import { useText } from '@/hooks/useText';
 import { AdminPauseSheet } from './AdminPauseSheet';
 import { STATE_LOOKS } from './StoreStanding';
 
-type AdminPauseProps = {
-  /** Without a store, the control is for whole islands. */
-  store?: Store;
-};
+type AdminPauseProps = { store: Store };
 
 export function AdminPause({ store }: AdminPauseProps) {
-  return store ? <OneStore store={store} /> : <Islands />;
-}
-
-type OneStoreProps = { store: Store };
-
-function OneStore({ store }: OneStoreProps) {
   const { common, hours } = useText();
   const words = hours.admin;
   const offline = useOffline();
@@ -85,14 +75,13 @@ function OneStore({ store }: OneStoreProps) {
   );
 }
 
-function Islands() {
+/** The islands that are paused now, each with the way to lift it. */
+export function IslandPauses() {
   const { common, hours } = useText();
   const offline = useOffline();
   const pauses = useIslandPauses();
-  const [asking, setAsking] = useState(false);
-
   return (
-    <Column gap="sm">
+    <>
       {pauses.data?.map(({ id, island, reason }) => (
         <PauseInForce
           key={id}
@@ -102,25 +91,32 @@ function Islands() {
         />
       ))}
       {!offline && <InlineError error={pauses.error} onRetry={pauses.retry} />}
-      <Row>
-        <Button
-          variant="secondary"
-          icon="pause"
-          label={hours.admin.pauseIsland}
-          disabled={offline}
-          onPress={() => setAsking(true)}
-        />
-      </Row>
+    </>
+  );
+}
+
+export function PauseIslandButton() {
+  const { hours } = useText();
+  const offline = useOffline();
+  const { pause } = useIslandPauses();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="pause"
+        label={hours.admin.pauseIsland}
+        disabled={offline}
+        onPress={() => setAsking(true)}
+      />
       {asking && (
         <AdminPauseSheet
           askIsland
-          onPause={({ island, reason }) =>
-            island && pauses.pause(island, reason)
-          }
+          onPause={({ island, reason }) => island && pause(island, reason)}
           onClose={() => setAsking(false)}
         />
       )}
-    </Column>
+    </>
   );
 }
 

@@ -9,6 +9,7 @@ import { Block, Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Photo } from '@/components/ui/Photo';
 import { Screen } from '@/components/ui/Screen';
+import { SideBySide } from '@/components/ui/SideBySide';
 import { Row } from '@/components/ui/Stack';
 import { LoadState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -25,22 +26,25 @@ export function VendorReviewScreen() {
   const { store, error, retry } = useVendor(id);
 
   return (
-    <Screen
-      title={vendors.review}
-      subtitle={store?.name}
-      back="/admin/vendors"
-      width="form"
-    >
+    <Screen title={vendors.review} subtitle={store?.name} back="/admin/vendors">
       {store ? (
-        <>
-          <StoreProfile store={store} />
-          <Documents urls={store.document_urls} />
-          <StorePerformance storeId={id} />
-          {store.status === 'approved' && <AdminPause store={store} />}
-          <CommissionCard store={store} />
-          <TemporaryPasswordCard store={store} />
-          <AdminMenu storeId={id} />
-        </>
+        <SideBySide
+          first={
+            <>
+              <StoreProfile store={store} />
+              <Documents urls={store.document_urls} />
+              <StorePerformance storeId={id} />
+            </>
+          }
+          second={
+            <>
+              {store.status === 'approved' && <AdminPause store={store} />}
+              <CommissionCard store={store} />
+              <TemporaryPasswordCard store={store} />
+              <AdminMenu storeId={id} />
+            </>
+          }
+        />
       ) : (
         <LoadState error={error} onRetry={retry} />
       )}

@@ -5,8 +5,12 @@ import {
 } from '@food-delivery/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { StoreIdentity } from '@/components/accounts/StoreIdentity';
-import { AdminPause } from '@/components/stores/AdminPause';
+import {
+  IslandPauses,
+  PauseIslandButton,
+} from '@/components/stores/AdminPause';
 import { Card } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Icon } from '@/components/ui/Icon';
@@ -18,6 +22,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useText } from '@/hooks/useText';
 import { useVendorList } from '@/hooks/useVendors';
+import { useWide } from '@/hooks/useWide';
 import { colors } from '@/styles/tokens';
 import { StatusActions } from './StatusActions';
 
@@ -35,9 +40,14 @@ export function VendorsScreen() {
         renderItem={(store) => <VendorCard store={store} />}
         header={
           <>
-            <SearchField label={vendors.search} onSearch={setWords} />
+            <IslandPauses />
+            <Row wrap>
+              <Column style={styles.search}>
+                <SearchField label={vendors.search} onSearch={setWords} />
+              </Column>
+              <PauseIslandButton />
+            </Row>
             <ChoiceChips<StoreStatus | undefined>
-              scroll
               label={vendors.status}
               options={[
                 { value: undefined, label: common.all },
@@ -49,7 +59,6 @@ export function VendorsScreen() {
               value={status}
               onChange={setStatus}
             />
-            <AdminPause />
           </>
         }
         empty={
@@ -74,25 +83,39 @@ type VendorCardProps = { store: Store };
 
 function VendorCard({ store }: VendorCardProps) {
   const { common, vendors } = useText();
+  const wide = useWide();
   return (
-    <Card>
+    <Card style={wide && styles.line}>
       <Touchable
         aria-label={vendors.open(store.name, common.storeStatus[store.status])}
         onPress={() => router.push(`/admin/vendors/${store.id}`)}
+        style={wide && styles.summary}
       >
         <Row>
-          <Column grow gap="sm">
-            <StoreIdentity store={store} />
-            <Text variant="small">
-              {[store.owner_name, store.owner_email]
-                .filter(Boolean)
-                .join(' · ')}
-            </Text>
+          <Column grow>
+            <StoreIdentity store={store}>
+              <Text variant="small" numberOfLines={1}>
+                {[store.owner_name, store.owner_email]
+                  .filter(Boolean)
+                  .join(' · ')}
+              </Text>
+            </StoreIdentity>
           </Column>
           <Icon name="chevron-right" color={colors.muted} />
         </Row>
       </Touchable>
-      {store.status === 'pending' && <StatusActions store={store} />}
+      {store.status === 'pending' && (
+        <Column style={wide && styles.actions}>
+          <StatusActions store={store} />
+        </Column>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1 },
+  actions: { width: 300 },
+});
