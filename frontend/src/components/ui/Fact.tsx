@@ -1,19 +1,23 @@
 import { StyleSheet } from 'react-native';
-import { colors, space } from '@/styles/tokens';
+import { colors } from '@/styles/tokens';
 import { Row } from './Stack';
 import { Text } from './Text';
 
 type FactProps = { label: string; value: string; strong?: boolean };
 
-/** A name on the left and its value on the right, or below it when both don’t fit. */
+/** A name on the left and its value on the right. */
 export function Fact({ label, value, strong }: FactProps) {
   const variant = strong ? 'section' : 'body';
   return (
-    <Row spread wrap style={styles.row}>
-      <Text variant={variant} color={strong ? undefined : colors.muted}>
+    <Row spread gap="md" style={styles.row}>
+      <Text
+        variant={variant}
+        color={strong ? undefined : colors.muted}
+        style={styles.label}
+      >
         {label}
       </Text>
-      <Text variant={variant} selectable style={styles.value}>
+      <Text variant={variant} align="right" selectable style={styles.value}>
         {value}
       </Text>
     </Row>
@@ -21,6 +25,8 @@ export function Fact({ label, value, strong }: FactProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: space.md, rowGap: 0 },
-  value: { maxWidth: '100%' },
+  row: { alignItems: 'flex-start' },
+  label: { flexShrink: 0, maxWidth: '60%' },
+  // Lets a browser break a long e-mail address, as a phone does.
+  value: { minWidth: 0 },
 });

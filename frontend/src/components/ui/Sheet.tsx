@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '@/hooks/useText';
@@ -19,11 +19,16 @@ type SheetProps = {
 };
 
 /** Rises from the foot of a phone, and is a centred dialog on a tablet. */
-export function Sheet({ open, onClose, title, children }: SheetProps) {
+export function Sheet({ open, ...rest }: SheetProps) {
+  return open ? <OpenSheet {...rest} /> : null;
+}
+
+function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'open'>) {
   const { common } = useText();
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  if (!open) return null;
+  // Fixed while open: changing shape when the device turns would discard what was typed.
+  const [centred] = useState(width > layout.form);
 
   const content = (
     <>
@@ -37,7 +42,7 @@ export function Sheet({ open, onClose, title, children }: SheetProps) {
     </>
   );
 
-  if (width > layout.form) {
+  if (centred) {
     return (
       <Dialog label={title} onClose={onClose}>
         {content}

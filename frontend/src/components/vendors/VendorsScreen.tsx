@@ -30,6 +30,7 @@ export function VendorsScreen() {
   const { common, vendors } = useText();
   const [status, setStatus] = useState<StoreStatus>();
   const [words, setWords] = useState('');
+  const wide = useWide();
   const list = useVendorList({ status, q: words || undefined });
 
   return (
@@ -41,12 +42,12 @@ export function VendorsScreen() {
         header={
           <>
             <IslandPauses />
-            <Row wrap>
-              <Column style={styles.search}>
+            <Column style={wide && styles.tools}>
+              <PauseIslandButton />
+              <Column grow={wide}>
                 <SearchField label={vendors.search} onSearch={setWords} />
               </Column>
-              <PauseIslandButton />
-            </Row>
+            </Column>
             <ChoiceChips<StoreStatus | undefined>
               label={vendors.status}
               options={[
@@ -84,6 +85,7 @@ type VendorCardProps = { store: Store };
 function VendorCard({ store }: VendorCardProps) {
   const { common, vendors } = useText();
   const wide = useWide();
+  const pending = store.status === 'pending';
   return (
     <Card style={wide && styles.line}>
       <Touchable
@@ -101,10 +103,12 @@ function VendorCard({ store }: VendorCardProps) {
               </Text>
             </StoreIdentity>
           </Column>
-          <Icon name="chevron-right" color={colors.muted} />
+          {!(wide && pending) && (
+            <Icon name="chevron-right" color={colors.muted} />
+          )}
         </Row>
       </Touchable>
-      {store.status === 'pending' && (
+      {pending && (
         <Column style={wide && styles.actions}>
           <StatusActions store={store} />
         </Column>
@@ -114,7 +118,7 @@ function VendorCard({ store }: VendorCardProps) {
 }
 
 const styles = StyleSheet.create({
-  search: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  tools: { flexDirection: 'row-reverse' },
   line: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1 },
   actions: { width: 300 },
