@@ -55,7 +55,7 @@ export function rangeMinutes(range: ClockRange): [from: number, to: number] {
   return [from, to > from ? to : to + DAY_MINUTES];
 }
 
-export function rangesOverlap(one: ClockRange, other: ClockRange): boolean {
+function rangesOverlap(one: ClockRange, other: ClockRange): boolean {
   const [from, to] = rangeMinutes(one);
   const [otherFrom, otherTo] = rangeMinutes(other);
   return from < otherTo && otherFrom < to;

@@ -42,6 +42,7 @@ export function mayMove(
 
 export interface OrderLine {
   id: Uuid;
+  order_id: Uuid;
   item_id: Uuid;
   name_snapshot: string;
   unit_price: Money;

@@ -23,7 +23,7 @@ cross join lateral (
     wire_instant(o.closed_at) as closed_at,
     (
       select coalesce(json_agg(line), '[]') from (
-        select id, item_id, name_snapshot, unit_price::text, qty, options
+        select id, order_id, item_id, name_snapshot, unit_price::text, qty, options
         from order_lines where order_id = o.id order by seq
       ) line
     ) as lines

@@ -148,6 +148,10 @@ begin
   select coalesce(new.name_snapshot, name), coalesce(new.unit_price, price)
   into new.name_snapshot, new.unit_price
   from menu_items where id = new.item_id;
+  if not found then
+    raise exception using errcode = 'FD422', hint = 'unknown_item', column = 'item_id',
+      message = 'There is no menu item with this id.';
+  end if;
   return new;
 end $$;
 create trigger snapshot_item before insert on order_lines

@@ -6,6 +6,7 @@ import { AuditService } from '../audit/audit.service';
 import { PrismaService, type Transaction } from '../database/prisma.service';
 import { conflict, invalid, notFound } from '../errors/api-error';
 import { createOnce } from '../idempotency/create-once';
+import { PARTNER } from '../idempotency/idempotency';
 import { keyset } from '../input/paging';
 import { UploadsService } from '../uploads/uploads.service';
 import { toDispute } from './dispute-wire';
@@ -82,7 +83,7 @@ export class DisputesService {
     await this.uploads.assertOwn(order.customer_id, 'evidence', {
       photo_urls: dto.photo_urls,
     });
-    const attempt = { key, scope: ['partner', 'dispute'], body: dto };
+    const attempt = { key, scope: [PARTNER, 'dispute'], body: dto };
     const id = await createOnce(this.prisma, attempt, (tx, id) =>
       tx.dispute.create({ data: { ...dto, id, opened_by: order.customer_id } }),
     );

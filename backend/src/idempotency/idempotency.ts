@@ -7,6 +7,9 @@ import { invalid } from '../errors/api-error';
 const HEADER = 'Idempotency-Key';
 const KEY_LIMIT = 255;
 
+/** The customer and courier side is one caller, with no profile to own its keys. */
+export const PARTNER = 'partner';
+
 export const IdempotencyKey = createParamDecorator(
   (_: unknown, context: ExecutionContext): string | undefined => {
     const key = context.switchToHttp().getRequest<Request>().get(HEADER);

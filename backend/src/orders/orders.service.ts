@@ -14,11 +14,9 @@ import { SqlPool } from '../database/sql-pool';
 import { type ApiError, conflict, forbidden } from '../errors/api-error';
 import type { MoveOrderDto } from './dto/move-order.dto';
 import type { PlaceOrderDto } from './dto/place-order.dto';
-import { idempotencyHashes } from '../idempotency/idempotency';
+import { idempotencyHashes, PARTNER } from '../idempotency/idempotency';
 import type { JsonText } from './json-text';
 import { OrderReader } from './order-reader';
-
-const PARTNER = 'partner';
 
 interface Mover {
   /** Whose idempotency keys these are. */

@@ -7,6 +7,7 @@ import { PrismaService } from '../database/prisma.service';
 import { conflict } from '../errors/api-error';
 import { isDuplicate } from '../errors/sql-failure';
 import { createOnce } from '../idempotency/create-once';
+import { PARTNER } from '../idempotency/idempotency';
 import type {
   NewAdminDto,
   NewCustomerDto,
@@ -90,7 +91,7 @@ export class ProfilesService {
     customer: NewCustomerDto,
     key?: string,
   ): Promise<Profile> {
-    const attempt = { key, scope: ['partner', 'customer'], body: customer };
+    const attempt = { key, scope: [PARTNER, 'customer'], body: customer };
     const id = await createOnce(this.prisma, attempt, (tx, id) =>
       tx.profile.create({ data: { ...customer, id, role: 'customer' } }),
     );

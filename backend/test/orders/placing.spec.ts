@@ -21,6 +21,7 @@ test('the server prices an order, and a later price does not alter it', async ()
 
   const line = (item, qty, options) => ({
     id: expect.any(String),
+    order_id: order.id,
     item_id: item.id,
     name_snapshot: item.name,
     unit_price: item.price,

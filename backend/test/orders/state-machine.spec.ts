@@ -101,6 +101,21 @@ describe('a raw INSERT', () => {
       code,
     });
   });
+
+  test('names the item as the fault in a line that has no such item', async () => {
+    const { id } = await api.order(shop.store);
+    await expect(
+      api.insert('order_lines', {
+        order_id: id,
+        item_id: crypto.randomUUID(),
+        qty: 1,
+      }),
+    ).rejects.toMatchObject({
+      code: 'FD422',
+      hint: 'unknown_item',
+      column: 'item_id',
+    });
+  });
 });
 
 describe('the API', () => {

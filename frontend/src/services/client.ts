@@ -7,7 +7,7 @@ import axios, {
 } from 'axios';
 import { TokenKeeper, type TokenStorage } from './tokenKeeper';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 interface SignedRequest extends InternalAxiosRequestConfig {
   signedWith?: { token: string | null; generation: number };

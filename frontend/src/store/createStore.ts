@@ -61,5 +61,3 @@ export function createAppStore() {
 
   return { store, persistor, restored };
 }
-
-export type AppStore = ReturnType<typeof createAppStore>;

@@ -76,6 +76,7 @@ export const aStore = (changes: Partial<Store> = {}): Store => ({
 
 export const aLine = (changes: Partial<OrderLine> = {}): OrderLine => ({
   id: anId(),
+  order_id: anId(),
   item_id: anId(),
   name_snapshot: 'Conch Fritters',
   unit_price: '12.50',

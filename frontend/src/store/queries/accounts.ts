@@ -9,7 +9,7 @@ import { fetchAuditLog } from '@/services/accountService';
 import { fetchStore, fetchStores } from '@/services/vendorService';
 import { answer, api, cursorPaging, type Cursor } from './base';
 
-export const accountQueries = api
+const accountQueries = api
   .enhanceEndpoints({ addTagTypes: ['AuditLog'] })
   .injectEndpoints({
     endpoints: (build) => ({
