@@ -1,5 +1,5 @@
-import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
+import type { Order } from '@food-delivery/domain';
+import { execFileSync } from 'node:child_process';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import {
@@ -8,55 +8,36 @@ import {
   removeFolder,
   scratchFolder,
 } from '../support';
+import { startDemo } from './demo-process';
 
 const BACKEND = join(__dirname, '../..');
 const SLOW = 180_000;
 const home = scratchFolder();
-const children: ChildProcess[] = [];
 
-async function startDemo() {
-  const child = spawn(
-    process.execPath,
-    [join(BACKEND, 'dist/main.js'), 'demo'],
-    {
-      cwd: home,
-      env: { PORT: '0', DATA_DIR: 'real-data' },
-    },
-  );
-  children.push(child);
-  let printed = '';
-  child.stdout.on('data', (text) => (printed += text));
-  child.stderr.on('data', (text) => (printed += text));
-  const ended = once(child, 'close');
-  const [, url, password] = await eventually(() => {
-    const welcome = /running at (\S+).*Password: +(\S+)/s.exec(printed);
-    if (!welcome) throw new Error(printed);
-    return welcome;
-  }, SLOW);
-  return {
-    password,
-    async signIn(email: string) {
-      expect(printed).toContain(email);
-      const { body } = await httpClient(() => url!, {})
-        .post('/auth/sign-in', { email, password, existing_only: true })
-        .expect(200);
-      const client = httpClient(() => url!, {
-        Authorization: `Bearer ${body.token}`,
-      });
-      return async (path: string): Promise<any[]> =>
-        (await client.get(path).expect(200)).body.items;
-    },
-    async stop() {
-      child.kill('SIGTERM');
-      expect((await ended)[0]).toBe(0);
-      expect(printed).not.toMatch(/failed|error/i);
-    },
-  };
+async function signIn(email: string) {
+  expect(demo.printed()).toContain(email);
+  const { body } = await httpClient(() => demo.url, {})
+    .post('/auth/sign-in', {
+      email,
+      password: demo.password,
+      existing_only: true,
+    })
+    .expect(200);
+  const client = httpClient(() => demo.url, {
+    Authorization: `Bearer ${body.token}`,
+  });
+  return async (path: string) =>
+    (await client.get(path).expect(200)).body.items as Order[];
+}
+
+async function expectCleanStop() {
+  expect(await demo.stop()).toBe(0);
+  expect(demo.printed()).not.toMatch(/failed|error/i);
 }
 
 let demo: Awaited<ReturnType<typeof startDemo>>;
 const waitingOrders = async (atLeast: number) => {
-  const vendor = await demo.signIn('vendor@example.com');
+  const vendor = await signIn('vendor@example.com');
   return eventually(async () => {
     const orders = (await vendor('/orders?status=placed')).filter(
       (order) => order.store_name === 'Sample Conch Kitchen',
@@ -76,11 +57,11 @@ beforeAll(async () => {
     join(home, '.env'),
     'DATABASE_URL=not-for-the-demo\nADMIN_PASSWORD=the-real-password\n',
   );
-  demo = await startDemo();
+  demo = await startDemo(home);
 }, 2 * SLOW);
 
-afterAll(() => {
-  for (const child of children) child.kill('SIGKILL');
+afterAll(async () => {
+  await demo.stop();
   return removeFolder(home);
 });
 
@@ -88,7 +69,7 @@ it(
   'sends the printed vendor an order',
   async () => {
     const [order] = await waitingOrders(1);
-    expect(order.lines.length).toBeGreaterThan(1);
+    expect(order!.lines.length).toBeGreaterThan(1);
   },
   SLOW,
 );
@@ -101,9 +82,9 @@ it('keeps away from the real data and settings', () => {
 it(
   'has something for every list',
   async () => {
-    const vendor = await demo.signIn('vendor@example.com');
-    const applicant = await demo.signIn('pending@example.com');
-    const admin = await demo.signIn('admin@example.com');
+    const vendor = await signIn('vendor@example.com');
+    const applicant = await signIn('pending@example.com');
+    const admin = await signIn('admin@example.com');
     const longAgo = new Date(Date.now() - 58 * 86_400_000)
       .toISOString()
       .slice(0, 10);
@@ -127,13 +108,13 @@ it(
   async () => {
     const { password } = demo;
     const before = await waitingOrders(1);
-    await demo.stop();
-    demo = await startDemo();
+    await expectCleanStop();
+    demo = await startDemo(home);
     expect(demo.password).toBe(password);
     await waitingOrders(before.length + 1);
-    const admin = await demo.signIn('admin@example.com');
+    const admin = await signIn('admin@example.com');
     expect(await admin('/stores')).toHaveLength(6);
-    await demo.stop();
+    await expectCleanStop();
   },
   SLOW,
 );
