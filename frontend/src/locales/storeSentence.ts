@@ -6,6 +6,8 @@ import { addDays, islandDateOf, islandMoment, islandTime } from './islandTime';
 const ANNOUNCEMENT_GRACE_MS = 5000;
 /** A closing time this near needs no day, even after midnight. */
 const SAME_NIGHT_MS = 20 * 60 * 60 * 1000;
+/** A round-the-clock store's next holiday is no news until it is this near. */
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 export type StoreState =
   | 'pending'
@@ -67,7 +69,8 @@ export function storeSentence(
 
   switch (state) {
     case 'open': {
-      if (!next_close) return words.alwaysOpen;
+      if (!next_close || Date.parse(next_close) - now > WEEK_MS)
+        return words.alwaysOpen;
       const [time, day] = timeAndDay(next_close, now, language);
       return words.openUntil(
         time,

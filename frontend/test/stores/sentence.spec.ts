@@ -18,6 +18,7 @@ it.each([
     openUntil('01-18 03:00'),
   ],
   ['Open 24 hours', 'Abierto las 24 horas', aStore()],
+  ['Open 24 hours', 'Abierto las 24 horas', openUntil('12-25 05:00')],
   [
     'Paused, back at 7:15 PM',
     'En pausa, vuelve a las 7:15 PM',

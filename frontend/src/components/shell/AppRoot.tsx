@@ -1,5 +1,6 @@
 import { Manrope_400Regular } from '@expo-google-fonts/manrope/400Regular';
 import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
+import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { Slot } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -15,6 +16,12 @@ import { declareLanguage } from '@/services/pageLanguage';
 import { persistor, store } from '@/store';
 import { colors, fonts } from '@/styles/tokens';
 import { CrashBoundary } from './CrashBoundary';
+
+/** Navigators paint their own ground, which shows between two screens. */
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.page },
+};
 
 export function AppRoot() {
   // A font that fails to load is no reason to keep orders off the screen.
@@ -41,7 +48,9 @@ function Pages() {
   useEffect(() => declareLanguage(language), [language]);
   return (
     <CrashBoundary>
-      <Slot />
+      <ThemeProvider value={NAVIGATION_THEME}>
+        <Slot />
+      </ThemeProvider>
       {/* One account's toast does not outlast its sign-in. */}
       <ToastHost key={profile?.id} />
     </CrashBoundary>

@@ -1,6 +1,6 @@
 import { AlertLayer } from '@/components/alerts/AlertLayer';
 import { StoreSwitcher } from '@/components/stores/StoreSwitcher';
-import { useCurrentStore, useProfile } from '@/hooks/useAccount';
+import { useCurrentStore, useOwnStores, useProfile } from '@/hooks/useAccount';
 import { useNotificationRouting } from '@/hooks/useNotificationRouting';
 import { useStoreSentence } from '@/hooks/useStoreSentence';
 import { AppDrawer } from './AppDrawer';
@@ -23,12 +23,14 @@ type SignedInVendorProps = { name: string };
 function SignedInVendor({ name }: SignedInVendorProps) {
   const store = useCurrentStore();
   const sentence = useStoreSentence();
+  // The menu and the earnings are one store's, and a closed drawer doesn't say whose.
+  const named = useOwnStores().length > 1 && store;
   useNotificationRouting();
   return (
     <>
       <AppDrawer
         caption={name}
-        subtitle={sentence}
+        subtitle={named ? `${named.name} · ${sentence}` : sentence}
         destinations={vendorDestinations(store)}
         renderLead={(onDone) => store && <StoreSwitcher onDone={onDone} />}
       />

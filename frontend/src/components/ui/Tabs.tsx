@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { space } from '@/styles/tokens';
+import { useWide } from '@/hooks/useWide';
+import { radius, space } from '@/styles/tokens';
 import { Chip, type ChipOption } from './Chip';
 import { Row } from './Stack';
 
@@ -17,6 +18,7 @@ export function Tabs<Value>({
   value,
   onChange,
 }: TabsProps<Value>) {
+  const wide = useWide();
   return (
     <Row role="tablist" aria-label={label} wrap gap="xs">
       {options.map(({ value: own, ...option }) => (
@@ -26,7 +28,7 @@ export function Tabs<Value>({
           role="tab"
           selected={own === value}
           onPress={() => onChange(own)}
-          style={styles.tab}
+          style={[styles.tab, !wide && styles.stacked]}
         />
       ))}
     </Row>
@@ -35,4 +37,11 @@ export function Tabs<Value>({
 
 const styles = StyleSheet.create({
   tab: { flexGrow: 1, paddingHorizontal: space.sm },
+  // With the count above its label, four tabs fit a phone in a rush and in Spanish.
+  stacked: {
+    flexDirection: 'column-reverse',
+    gap: 0,
+    paddingVertical: space.xs,
+    borderRadius: radius.block,
+  },
 });

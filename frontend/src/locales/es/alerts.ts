@@ -12,7 +12,7 @@ export const alerts: typeof english = {
     newOrder: (number) => `Nuevo pedido #${number}`,
     stillWaiting: (number) => `El pedido #${number} sigue esperando`,
     cancelled: (number) => `Se canceló el pedido #${number}`,
-    items: (count) => (count === 1 ? '1 artículo' : `${count} artículos`),
+    items: (count) => (count === 1 ? '1 producto' : `${count} productos`),
     stillPaused: (store) => `${store} sigue en pausa`,
     stillPausedBody: 'Es hora de abrir. Reabre para recibir pedidos.',
     pausedItself: (store) => `${store} se pausó automáticamente`,
@@ -39,7 +39,7 @@ export const alerts: typeof english = {
     silence: 'Silenciar',
     silenced: 'En silencio por un minuto',
     start: 'Empezar a recibir pedidos',
-    soundOff: 'Los pedidos aún no pueden sonar en esta pestaña',
+    soundOff: 'Esta pestaña aún no puede sonar',
   },
   permission: {
     refused: 'Las notificaciones están bloqueadas',

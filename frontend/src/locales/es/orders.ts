@@ -2,9 +2,9 @@ import type { orders as english } from '../en/orders';
 
 export const orders: typeof english = {
   title: (number) => `Pedido #${number}`,
-  items: (count) => (count === 1 ? '1 artículo' : `${count} artículos`),
+  items: (count) => (count === 1 ? '1 producto' : `${count} productos`),
   moreLines: (count) => `+ ${count} más`,
-  noLines: 'Todavía no tiene artículos.',
+  noLines: 'Todavía no tiene productos.',
   minutes: (count) => `${count} min`,
   note: 'Nota del cliente',
   updated: 'El pedido se actualizó',
@@ -107,7 +107,7 @@ export const orders: typeof english = {
     ownWords: 'Tu motivo',
     shown: 'El cliente verá el motivo. No se puede deshacer.',
     reasons: {
-      soldOut: 'Artículo agotado',
+      soldOut: 'Producto agotado',
       tooBusy: 'Cocina saturada',
       closing: 'Estamos por cerrar',
       request: 'No podemos cumplir lo pedido',
@@ -127,7 +127,7 @@ export const orders: typeof english = {
   detail: {
     title: 'Pedido',
     missing: 'No se encontró este pedido',
-    items: 'Artículos',
+    items: 'Productos',
     subtotal: 'Subtotal',
     fee: 'Costo de envío',
     total: 'Total',
