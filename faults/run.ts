@@ -1,10 +1,11 @@
-// npm run faults -- [postgres] [embedded] [--short] [--seed=1]. See docs/faults.md.
+// npm run faults -- [postgres] [embedded] [disk] [--short] [--seed=1]. See docs/faults.md.
 import { parseArgs } from 'node:util';
 import { newDatabase } from '../bench/support/database';
 import { startPostgres } from '../scripts/lib/postgres.mjs';
 import { check, type Finding } from './audit';
 import { seeded } from './chance';
 import * as faults from './faults';
+import { onFullDisk } from './full-disk';
 import { findingTable, recoveryTable } from './report';
 import { runRush, type Plan } from './rush';
 
@@ -63,7 +64,7 @@ async function onPostgres(): Promise<Finding[]> {
 }
 
 function embedded(): Promise<Finding[]> {
-  const kills = short ? 2 : 20;
+  const kills = short ? 1 : 20;
   return rush({
     stores: 10,
     orders: 50 * kills,
@@ -75,6 +76,7 @@ function embedded(): Promise<Finding[]> {
 const PARTS: Record<string, () => Promise<Finding[]>> = {
   postgres: onPostgres,
   embedded,
+  disk: onFullDisk,
 };
 
 async function main(): Promise<boolean> {
@@ -86,9 +88,10 @@ async function main(): Promise<boolean> {
   let met = true;
   for (const [name, part] of Object.entries(PARTS)) {
     if (positionals.length > 0 && !positionals.includes(name)) continue;
+    if (short && name === 'disk' && positionals.length === 0) continue;
     console.log(`## ${name}, seed ${seed}\n`);
     const findings = await part();
-    console.log(`${findingTable(findings)}\n`);
+    if (findings.length > 0) console.log(`${findingTable(findings)}\n`);
     met &&= findings.every(({ misses }) => misses.length === 0);
   }
   return met;

@@ -16,6 +16,8 @@ import { insist } from './patience';
 
 const CUSTOMERS_AT_ONCE = 32;
 
+const newKey = (): object => ({ 'Idempotency-Key': randomUUID() });
+
 export interface Kitchen {
   store: SampleStore;
   device: Device;
@@ -180,9 +182,7 @@ export class Traffic {
     path: string,
     body: object,
   ): Promise<Order> {
-    const order = await this.post<Order>(http, path, body, {
-      'Idempotency-Key': randomUUID(),
-    });
+    const order = await this.post<Order>(http, path, body, newKey());
     this.orders.set(order.note!, order);
     return order;
   }
