@@ -6,6 +6,7 @@ import { AppModule } from './app.module';
 import { openDatabase } from './database/open-database';
 import { errorCode, OperatorError } from './errors/operator-error';
 import { configureHttp } from './http/configure-http';
+import { WaitingRoom } from './http/waiting-room';
 import { JsonLogger } from './logging/json-logger';
 import { Settings, type Environment } from './settings/settings';
 
@@ -48,9 +49,10 @@ async function stop(app: NestExpressApplication): Promise<void> {
   clearTimeout(deadline);
 }
 
-/** Migrates, then serves the API, the socket and the web app on one port. */
-export async function startServer(env: Environment): Promise<RunningServer> {
-  const settings = new Settings(env);
+async function start(
+  settings: Settings,
+  room: WaitingRoom,
+): Promise<RunningServer> {
   const logger = new JsonLogger(settings.logLevel);
   const database = await openDatabase(settings);
   let app: NestExpressApplication | undefined;
@@ -70,9 +72,26 @@ export async function startServer(env: Environment): Promise<RunningServer> {
     );
     configureHttp(app, settings, logger.pino);
     await app.init();
-    return { app, url: await listen(app, settings), close };
+    room.freePort();
+    const url = await listen(app, settings);
+    room.admitTo(app.getHttpServer());
+    return { app, url, close };
   } catch (error) {
     await close();
+    throw error;
+  }
+}
+
+/** Migrates, then serves the API, the socket and the web app on one port. */
+export async function startServer(env: Environment): Promise<RunningServer> {
+  const settings = new Settings(env);
+  const room = new WaitingRoom();
+  // On PostgreSQL a start is quick, and a refusal sends the proxy on to another process.
+  if (!settings.databaseUrl) await room.open(settings.port, settings.host);
+  try {
+    return await start(settings, room);
+  } catch (error) {
+    room.turnAway();
     throw error;
   }
 }
