@@ -100,12 +100,16 @@ export class Traffic {
   }
 
   async announce(): Promise<void> {
-    const { id } = await this.post<Announcement>(this.admin, '/announcements', {
-      title: 'Sample notice',
-      body: 'Sent during a fault.',
-      audience: 'vendors',
-      client_id: randomUUID(),
-    });
+    const { id } = await this.post<Announcement>(
+      this.admin,
+      '/announcements',
+      {
+        title: 'Sample notice',
+        body: 'Sent during a fault.',
+        audience: 'vendors',
+      },
+      newKey(),
+    );
     this.announcements.push(id);
   }
 
