@@ -93,10 +93,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withoutRemotePush',
     './plugins/withCrashlytics',
-    [
-      'expo-router',
-      { root: './src/app', asyncRoutes: { web: true, default: false } },
-    ],
+    ['expo-router', { root: './src/app' }],
     [
       'expo-notifications',
       {
