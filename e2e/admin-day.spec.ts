@@ -89,7 +89,6 @@ test('an admin’s day: each sheet and dialog is accessible, and each change is 
   await choose('Custom');
   await page.getByRole('button', { name: /^From:/ }).click();
   await inspect('The calendar');
-  await page.keyboard.press('Escape');
 
   await open('Support Inbox');
   await text(STORE).click();
