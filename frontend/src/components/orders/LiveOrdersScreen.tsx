@@ -1,10 +1,12 @@
 import { ISLANDS, type Uuid } from '@food-delivery/domain';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { UnheardStores } from '@/components/alerts/UnheardStores';
 import { IslandPauses } from '@/components/stores/AdminPause';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
+import { Tabs } from '@/components/ui/Tabs';
 import {
   useFromOrders,
   useLiveIds,
@@ -13,6 +15,7 @@ import {
 import { useText } from '@/hooks/useText';
 import { matchingActive, type LiveFilter } from '@/store/orderLists';
 import { ACTIVE_STATUSES } from '@/store/ordersSlice';
+import { layout } from '@/styles/tokens';
 import { ListArea } from './ListArea';
 import { LiveOrderCard } from './LiveOrderCard';
 import { SteadyList } from './SteadyList';
@@ -47,17 +50,18 @@ export function LiveOrdersScreen() {
         }
         filters={
           <Column gap="sm">
-            <ChoiceChips
-              scroll
-              label={text.live.status}
-              options={STATUSES.map((value, index) => ({
-                value,
-                label: value ? text.status[value] : common.all,
-                count: loaded ? counts[index] : undefined,
-              }))}
-              value={filter.status}
-              onChange={(status) => setFilter({ ...filter, status })}
-            />
+            <View style={styles.stages}>
+              <Tabs
+                label={text.live.status}
+                options={STATUSES.map((value, index) => ({
+                  value,
+                  label: value ? text.status[value] : common.all,
+                  count: loaded ? counts[index] : undefined,
+                }))}
+                value={filter.status}
+                onChange={(status) => setFilter({ ...filter, status })}
+              />
+            </View>
             <ChoiceChips
               scroll
               label={text.live.island}
@@ -90,3 +94,5 @@ function LiveList({ filter }: LiveListProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({ stages: { maxWidth: layout.form } });

@@ -23,7 +23,7 @@ export function OrderTools({ order, role, openSheet }: OrderToolsProps) {
   const { actions } = useText().orders;
   const offline = useOffline();
   return (
-    <Column gap="sm">
+    <Column>
       {role === 'admin' ? (
         <CallStore order={order} />
       ) : (

@@ -42,7 +42,7 @@ export function ConfirmDialog({
       <Row wrap>
         <Button
           grow
-          variant="secondary"
+          variant={danger ? 'quiet' : 'secondary'}
           label={cancelLabel ?? common.cancel}
           onPress={onCancel}
         />
