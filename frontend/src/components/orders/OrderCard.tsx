@@ -70,7 +70,7 @@ export function OrderSummary({ order }: OrderSummaryProps) {
       <Text variant="section" numberOfLines={1}>
         {order.customer_first_name}
       </Text>
-      <Text variant="small" align="right">
+      <Text variant="small" align="right" style={cardStyles.sum}>
         {text.items(count)} ·{' '}
         <Text variant="strong">{formatMoney(order.total)}</Text>
       </Text>
@@ -80,6 +80,7 @@ export function OrderSummary({ order }: OrderSummaryProps) {
 
 export const cardStyles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
+  sum: { flexShrink: 0 },
   body: { paddingHorizontal: 14, paddingVertical: space.md },
   actions: { paddingHorizontal: space.md, paddingBottom: space.md },
 });
