@@ -56,7 +56,6 @@ function Axis() {
             key={index}
             variant="label"
             align={align}
-            numberOfLines={1}
             style={[styles.hour, { flex: align === 'center' ? 2 : 1 }]}
           >
             {hour}
