@@ -33,7 +33,12 @@ export function SalesChart({
   const barWidth = Math.min(WIDEST_BAR, slot * 0.7);
   const gap = slot - barWidth;
   // The library applies `initialSpacing` twice, so an empty bar centres the others in their slots.
-  const leadIn = { value: 0, barWidth: gap / 4, spacing: gap / 4 };
+  const leadIn = {
+    value: 0,
+    barWidth: gap / 4,
+    spacing: gap / 4,
+    labelComponent: () => null,
+  };
   const step = axisStep(Math.max(...bars.map(({ cents }) => cents)), SECTIONS);
   const labelEvery = Math.ceil(LABEL_WIDTH / slot);
 
